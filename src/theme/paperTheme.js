@@ -1,0 +1,51 @@
+import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { colors } from './colors';
+import { fontFamilies } from './fonts';
+
+export const paperTheme = {
+  ...MD3DarkTheme,
+  fonts: configureFonts({
+    config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.gold,
+    onPrimary: colors.onGold,
+    primaryContainer: colors.goldSurface,
+    onPrimaryContainer: colors.gold,
+    secondary: colors.gold,
+    onSecondary: colors.onGold,
+    secondaryContainer: colors.goldSurface,
+    onSecondaryContainer: colors.gold,
+    tertiary: colors.gold,
+    onTertiary: colors.onGold,
+    tertiaryContainer: colors.goldSurface,
+    onTertiaryContainer: colors.gold,
+    error: colors.warning,
+    onError: colors.page,
+    errorContainer: colors.warningSurface,
+    onErrorContainer: colors.warning,
+    background: colors.page,
+    onBackground: colors.text,
+    surface: colors.card,
+    onSurface: colors.text,
+    surfaceVariant: colors.raised,
+    onSurfaceVariant: colors.quiet,
+    surfaceDisabled: colors.border,
+    onSurfaceDisabled: colors.outline,
+    outline: colors.outline,
+    outlineVariant: colors.border,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.page,
+    inversePrimary: colors.goldBorder,
+    backdrop: colors.backdrop,
+    elevation: {
+      level0: colors.transparent,
+      level1: colors.card,
+      level2: colors.card,
+      level3: colors.card,
+      level4: colors.raised,
+      level5: colors.raised,
+    },
+  },
+};
