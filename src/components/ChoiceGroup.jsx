@@ -1,0 +1,62 @@
+import { ScrollView, View } from 'react-native';
+import PropTypes from 'prop-types';
+import { styles } from '../styles/choice.styles';
+import ChoiceButton from './ChoiceButton';
+
+const LAYOUTS = {
+  row: { style: styles.row, shape: 'cell' },
+  tallRow: { style: styles.row, shape: 'tallCell' },
+  wrap: { style: styles.wrappingRow, shape: 'chip' },
+  grid: { style: styles.wrappingRow, shape: 'gridCell' },
+  scroll: { style: [styles.row, styles.scrollingRow], shape: 'chip' },
+};
+
+/** A radio group. `children` are extra buttons placed after the options. */
+const ChoiceGroup = ({ label, options, value, onChange, layout = 'row', isDimmed, children }) => {
+  const { style, shape } = LAYOUTS[layout];
+  const group = (
+    <View role="radiogroup" aria-label={label} style={style}>
+      {options.map((option) => (
+        <ChoiceButton
+          key={option.value}
+          label={option.label}
+          aria-label={option.accessibleName ?? option.label}
+          shape={shape}
+          isSelected={option.value === value}
+          isDimmed={isDimmed}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+      {children}
+    </View>
+  );
+
+  if (layout !== 'scroll') return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {group}
+    </ScrollView>
+  );
+};
+
+ChoiceGroup.propTypes = {
+  label: PropTypes.string.isRequired,
+  options: PropTypes.arrayOf(
+    PropTypes.shape({
+      value: PropTypes.any,
+      label: PropTypes.string.isRequired,
+      accessibleName: PropTypes.string,
+    }),
+  ).isRequired,
+  value: PropTypes.any,
+  onChange: PropTypes.func.isRequired,
+  layout: PropTypes.oneOf(Object.keys(LAYOUTS)),
+  isDimmed: PropTypes.bool,
+  children: PropTypes.node,
+};
+
+export default ChoiceGroup;

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import PropTypes from 'prop-types';
+import { commonStyles } from '../../styles/common.styles';
+import AlertText from '../AlertText';
+import AppText from '../AppText';
+
+/** Puts `label` above a control and `errorMessage`, or else `hint`, below it. */
+const LabelledField = ({ label, hint, errorMessage, style, children }) => (
+  <View style={[commonStyles.tightStack, style]}>
+    <AppText variant="caption" tone="quiet" isControl>
+      {label}
+    </AppText>
+    {children}
+    {errorMessage && <AlertText text={errorMessage} />}
+    {hint && !errorMessage && (
+      <AppText variant="small" tone="quiet">
+        {hint}
+      </AppText>
+    )}
+  </View>
+);
+
+LabelledField.propTypes = {
+  label: PropTypes.string.isRequired,
+  hint: PropTypes.string,
+  errorMessage: PropTypes.string,
+  style: PropTypes.any,
+  children: PropTypes.node.isRequired,
+};
+
+export default LabelledField;

@@ -1,0 +1,21 @@
+import PropTypes from 'prop-types';
+import AppText from './AppText';
+
+/** The large number of a lead card, with a quiet `suffix`. */
+const HeroFigure = ({ value, suffix }) => (
+  <AppText variant="heroFigure" isControl aria-live="polite">
+    {value}
+    {Boolean(suffix) && (
+      <AppText tone="quiet" isControl>
+        {suffix}
+      </AppText>
+    )}
+  </AppText>
+);
+
+HeroFigure.propTypes = {
+  value: PropTypes.oneOfType([PropTypes.string, PropTypes.number]).isRequired,
+  suffix: PropTypes.string,
+};
+
+export default HeroFigure;

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const CalendarContext = createContext(null);
+
+export default CalendarContext;

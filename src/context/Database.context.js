@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const DatabaseContext = createContext(null);
+
+export default DatabaseContext;

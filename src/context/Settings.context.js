@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const SettingsContext = createContext(null);
+
+export default SettingsContext;

@@ -1,0 +1,44 @@
+import { MAX_SESSION_MINUTES } from '../constants/limits.constants';
+import { PRACTICE_TYPE_LABELS } from '../constants/practice.constants';
+import { MS_PER_MINUTE } from './day.helper';
+import { formatCount, joinParts } from './format.helper';
+
+const IDLE_TIMEOUT_MS = 30 * MS_PER_MINUTE;
+
+export const isPuttingSession = (session) => session.type === 'putting';
+
+/** A "ball" is a putt in a putting session and a shot in any other. */
+export const getBallNoun = (session) => (isPuttingSession(session) ? 'putt' : 'shot');
+
+/**
+ * Returns the minutes from `startedAt` to `now`, or to `lastTapAt` (null before the first ball)
+ * once the idle timeout has passed. Returns null when that exceeds the session limit.
+ */
+export const getElapsedMinutes = ({ startedAt, lastTapAt, now }) => {
+  const isIdle = lastTapAt !== null && now - lastTapAt > IDLE_TIMEOUT_MS;
+  const minutes = Math.round(((isIdle ? lastTapAt : now) - startedAt) / MS_PER_MINUTE);
+  return minutes > MAX_SESSION_MINUTES ? null : Math.max(minutes, 1);
+};
+
+export const getSessionName = (session) => PRACTICE_TYPE_LABELS[session.type];
+
+const describeBallCounts = ({ shotCount, puttCount, madeCount }) => {
+  if (puttCount > 0) return `${madeCount} of ${puttCount} holed`;
+  return shotCount > 0 ? formatCount(shotCount, 'shot') : '';
+};
+
+/** Returns the card text for a `session` list row, which carries its ball counts. */
+export const describeSessionEntry = (session) => {
+  const excerpt = [session.clicked, session.swingThought, session.nextWork, session.notes]
+    .map((text) => text.trim().split('\n')[0].slice(0, 120))
+    .find(Boolean);
+  return {
+    title: joinParts([
+      getSessionName(session),
+      session.durationMin && `${session.durationMin} min`,
+    ]),
+    subtitle:
+      joinParts([!session.complete && 'In progress', describeBallCounts(session), excerpt]) ||
+      'No notes',
+  };
+};

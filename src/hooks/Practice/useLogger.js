@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes.constants';
+import { applyBallChange } from '../../reducers/sessionDetail.reducer';
+import { insertBall, undoBallChange, updateLastBall } from '../../services/balls.db.js';
+import { saveClubSelection } from '../../services/clubSelections.db.js';
+import { playHaptic } from '../../services/haptics.service';
+import { updateLoggerState } from '../../services/sessions.db.js';
+import useDatabase from '../useDatabase';
+import useWriteQueue from '../useWriteQueue';
+
+/**
+ * The logger's writes. Each goes through `queue` and reaches the screen through `updateData` only
+ * once it has committed. `logger` is referentially stable.
+ */
+const useLogger = ({ id, type }, updateData) => {
+  const queue = useWriteQueue();
+  const { enqueue } = queue;
+  const database = useDatabase();
+  const navigation = useNavigation();
+
+  const logger = useMemo(() => {
+    const session = { id, type, complete: false };
+
+    const enqueueBallWrite = (label, hapticEffect, write) => {
+      playHaptic(hapticEffect);
+      const run = async () => {
+        const change = await write();
+        if (change !== null) updateData((detail) => applyBallChange(detail, change));
+      };
+      enqueue({ label, run });
+    };
+
+    const saveState = (label, column, value) =>
+      enqueue({
+        label,
+        key: column,
+        run: () => updateLoggerState(database, id, { [column]: value }),
+      });
+
+    const openJournal = async () => {
+      await updateLoggerState(database, id, { journalOpen: true });
+      navigation.navigate(ROUTES.JOURNAL, { sessionId: id });
+    };
+
+    return {
+      logBall: (label, values) => {
+        const ball = { ...values, createdAt: Date.now() };
+        enqueueBallWrite(label, 'log', () => insertBall(database, session, ball));
+      },
+      changeLastBall: (label, getChanges) =>
+        enqueueBallWrite(label, 'select', () => updateLastBall(database, session, getChanges)),
+      undo: () => enqueueBallWrite('Undo', 'undo', () => undoBallChange(database, session)),
+      saveState,
+      saveSelection: (selection) =>
+        enqueue({ label: 'Club and target', run: () => saveClubSelection(database, selection) }),
+      markJournalClosed: () => saveState('Your place in the session', 'journalOpen', false),
+      // Queued, so the journal opens only after every earlier tap is saved.
+      finish: () => enqueue({ label: 'Finish', key: 'journalOpen', run: openJournal }),
+    };
+  }, [database, navigation, id, type, enqueue, updateData]);
+
+  useFocusEffect(logger.markJournalClosed);
+
+  return { logger, queue };
+};
+
+export default useLogger;

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes.constants';
+import { deleteSession, insertSession } from '../../services/sessions.db.js';
+import useDatabase from '../useDatabase';
+
+const useSessionActions = () => {
+  const database = useDatabase();
+  const navigation = useNavigation();
+
+  /** Opens a complete session's detail, or resumes an incomplete one where it was left. */
+  const openSession = ({ id: sessionId, complete, journalOpen }) => {
+    navigation.navigate(complete ? ROUTES.SESSION_DETAIL : ROUTES.LOGGER, { sessionId });
+    if (journalOpen) navigation.navigate(ROUTES.JOURNAL, { sessionId });
+  };
+
+  return {
+    openSession,
+    createSession: (values) => insertSession(database, values),
+    removeSession: (sessionId) => deleteSession(database, sessionId),
+  };
+};
+
+export default useSessionActions;

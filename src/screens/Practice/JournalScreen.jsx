@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import DateField from '../../components/Forms/DateField';
+import FormBody from '../../components/Forms/FormBody';
+import StarField from '../../components/Forms/StarField';
+import TextField from '../../components/Forms/TextField';
+import FlowLayout from '../../components/Layout/FlowLayout';
+import QueryScreen from '../../components/Layout/QueryScreen';
+import RetryBanner from '../../components/RetryBanner';
+import { JOURNAL_RATING_LABELS, JOURNAL_TEXT_LABELS } from '../../constants/practice.constants';
+import { ROUTES } from '../../constants/routes.constants';
+import { getSessionName } from '../../helpers/session.helper';
+import useJournalForm from '../../hooks/Practice/useJournalForm';
+import { useLoggerDetail } from '../../hooks/Practice/useSessionQueries';
+import useCalendar from '../../hooks/useCalendar';
+import useFinishFlow from '../../hooks/useFinishFlow';
+import { commonStyles } from '../../styles/common.styles';
+import { styles } from '../../styles/layout.styles';
+
+const JournalForm = ({ detail }) => {
+  const navigation = useNavigation();
+  const finishFlow = useFinishFlow();
+  const { today } = useCalendar();
+  const { form, queue, hasUnsavedInput, wasComplete, saveJournal } = useJournalForm(detail);
+
+  const handleSaved = () => {
+    if (wasComplete) navigation.goBack();
+    else finishFlow(ROUTES.SESSION_DETAIL, { sessionId: detail.session.id });
+  };
+
+  return (
+    <FlowLayout title="Journal" subtitle={getSessionName(detail.session)}>
+      {queue.unsavedText !== '' && (
+        <View style={styles.inset}>
+          <RetryBanner message={`Couldn’t save: ${queue.unsavedText}`} onRetry={queue.retry} />
+        </View>
+      )}
+      <FormBody
+        form={form}
+        hasUnsavedInput={hasUnsavedInput}
+        onSave={saveJournal}
+        onSaved={handleSaved}
+      >
+        <View>
+          {Object.entries(JOURNAL_RATING_LABELS).map(([name, label]) => (
+            <StarField key={name} name={name} label={label} />
+          ))}
+        </View>
+        <View style={commonStyles.equalRow}>
+          <DateField name="playedOn" label="Date" latestDay={today} style={commonStyles.fill} />
+          <TextField
+            name="durationMin"
+            label="Duration (min)"
+            inputMode="numeric"
+            selectTextOnFocus
+            style={commonStyles.fill}
+          />
+        </View>
+        {Object.entries(JOURNAL_TEXT_LABELS).map(([name, label]) => (
+          <TextField key={name} name={name} label={label} multiline />
+        ))}
+      </FormBody>
+    </FlowLayout>
+  );
+};
+
+JournalForm.propTypes = { detail: PropTypes.object.isRequired };
+
+const JournalScreen = () => {
+  const query = useLoggerDetail(useRoute().params.sessionId);
+
+  return (
+    <QueryScreen title="Journal" query={query}>
+      {(detail) => <JournalForm detail={detail} />}
+    </QueryScreen>
+  );
+};
+
+export default JournalScreen;

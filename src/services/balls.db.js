@@ -1,0 +1,86 @@
+// A "ball" is a row of putts in a putting session and a row of shots in any other.
+// Each write resolves to a change, `{ ballId, ball, lastTapAt }`, or to null if it changed nothing.
+// `ball` is null after a deletion, and `lastTapAt` is null when there is nothing left to undo.
+import { TABLES } from '../constants/tables.constants';
+import { isPuttingSession } from '../helpers/session.helper';
+import { puttSchema, shotSchema } from '../schemas/ball.schema';
+import { getLastUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
+
+const getBallTable = (session) => (isPuttingSession(session) ? TABLES.PUTTS : TABLES.SHOTS);
+
+const parseBall = (session, values) =>
+  (isPuttingSession(session) ? puttSchema : shotSchema).parse(values);
+
+export const getBalls = (sql, session) =>
+  sql.getAll(`SELECT * FROM ${getBallTable(session)} WHERE sessionId = ? ORDER BY id`, [
+    session.id,
+  ]);
+
+export const getLastTapTime = async (sql, sessionId) =>
+  (await getLastUndoStep(sql, { sessionId }))?.createdAt ?? null;
+
+const recordChange = async (sql, session, { previousBall, ball }) => {
+  const ballId = (ball ?? previousBall).id;
+  if (session.complete) return { ballId, ball, lastTapAt: null };
+
+  const step = { changedRowId: ballId, previousRow: previousBall, createdAt: Date.now() };
+  await pushUndoStep(sql, { sessionId: session.id }, step);
+  return { ballId, ball, lastTapAt: step.createdAt };
+};
+
+const applyBallChanges = async (sql, session, previousBall, getChanges) => {
+  const changes = previousBall && getChanges(previousBall);
+  const isUnchanged = Object.entries(changes ?? {}).every(
+    ([key, value]) => previousBall[key] === value,
+  );
+  if (isUnchanged) return null;
+
+  const values = parseBall(session, { ...previousBall, ...changes });
+  await sql.updateRow(getBallTable(session), previousBall.id, values);
+  return recordChange(sql, session, { previousBall, ball: { id: previousBall.id, ...values } });
+};
+
+export const insertBall = (database, session, values) =>
+  database.write([getBallTable(session)], async (sql) => {
+    const ball = parseBall(session, { ...values, sessionId: session.id });
+    const id = await sql.insertRow(getBallTable(session), ball);
+    return recordChange(sql, session, { previousBall: null, ball: { id, ...ball } });
+  });
+
+/** Applies `getChanges(ball)`, which may return null, to the stored ball with `ballId`. */
+export const updateBall = (database, session, ballId, getChanges) =>
+  database.write([getBallTable(session)], async (sql) =>
+    applyBallChanges(sql, session, await sql.getRow(getBallTable(session), ballId), getChanges),
+  );
+
+/** Like `updateBall`, for the ball that is last once all earlier writes have committed. */
+export const updateLastBall = (database, session, getChanges) =>
+  database.write([getBallTable(session)], async (sql) => {
+    const lastBall = await sql.getFirst(
+      `SELECT * FROM ${getBallTable(session)} WHERE sessionId = ? ORDER BY id DESC LIMIT 1`,
+      [session.id],
+    );
+    return applyBallChanges(sql, session, lastBall, getChanges);
+  });
+
+export const deleteBall = (database, session, ballId) =>
+  database.write([getBallTable(session)], async (sql) => {
+    const previousBall = await sql.getRow(getBallTable(session), ballId);
+    await sql.deleteRow(getBallTable(session), ballId);
+    return recordChange(sql, session, { previousBall, ball: null });
+  });
+
+export const undoBallChange = (database, session) =>
+  database.write([getBallTable(session)], async (sql) => {
+    const reverted = await revertLastUndoStep(
+      sql,
+      { sessionId: session.id },
+      getBallTable(session),
+    );
+    if (reverted === null) return null;
+    return {
+      ballId: reverted.rowId,
+      ball: reverted.row,
+      lastTapAt: await getLastTapTime(sql, session.id),
+    };
+  });

@@ -1,0 +1,93 @@
+import { TABLES } from '../constants/tables.constants';
+import { getLocalDay } from '../helpers/day.helper';
+import { buildSearchText } from '../helpers/search.helper';
+import { journalSchema } from '../schemas/journal.schema';
+import { getBalls, getLastTapTime } from './balls.db.js';
+import { getClubs } from './clubs.db.js';
+import { getClubSelections } from './clubSelections.db.js';
+import { clearUndoSteps } from './undo.db.js';
+
+const NEWEST_FIRST = 'ORDER BY playedOn DESC, startedAt DESC';
+
+/** Returns `{ session, balls, clubs, lastTapAt }`, or null if the session does not exist. */
+export const getSessionDetail = async (sql, sessionId) => {
+  const session = await sql.getRow(TABLES.SESSIONS, sessionId);
+  if (session === null) return null;
+  return {
+    session,
+    balls: await getBalls(sql, session),
+    clubs: await getClubs(sql),
+    lastTapAt: await getLastTapTime(sql, sessionId),
+  };
+};
+
+/** Returns the session detail plus the remembered `selections` and `previousNextWork`. */
+export const getLoggerDetail = async (sql, sessionId) => {
+  const detail = await getSessionDetail(sql, sessionId);
+  if (detail === null) return null;
+  const previousSession = await sql.getFirst(
+    `SELECT nextWork FROM sessions
+     WHERE type = ? AND complete = 1 AND trim(nextWork) <> '' ${NEWEST_FIRST} LIMIT 1`,
+    [detail.session.type],
+  );
+  return {
+    ...detail,
+    selections: await getClubSelections(sql),
+    previousNextWork: previousSession?.nextWork ?? null,
+  };
+};
+
+/** Returns the session detail plus `ball` and its 1-based `ballNumber`, or null if it is gone. */
+export const getBallDetail = async (sql, sessionId, ballId) => {
+  const detail = await getSessionDetail(sql, sessionId);
+  const ballIndex = detail?.balls.findIndex(({ id }) => id === ballId) ?? -1;
+  if (ballIndex === -1) return null;
+  return { ...detail, ball: detail.balls[ballIndex], ballNumber: ballIndex + 1 };
+};
+
+export const getLastPracticeType = async (sql) =>
+  (await sql.getFirst(`SELECT type FROM sessions ${NEWEST_FIRST} LIMIT 1`))?.type ?? 'full_swing';
+
+/** Starts a session and returns its id. The putt distance carries over from the previous one. */
+export const insertSession = (database, { type }) =>
+  database.write([TABLES.SESSIONS], async (sql) => {
+    const startedAt = Date.now();
+    const previousSession = await sql.getFirst(
+      `SELECT selectedDistanceFt FROM sessions WHERE type = ? ${NEWEST_FIRST} LIMIT 1`,
+      [type],
+    );
+    return sql.insertRow(TABLES.SESSIONS, {
+      type,
+      playedOn: getLocalDay(startedAt),
+      startedAt,
+      selectedDistanceFt: previousSession?.selectedDistanceFt ?? null,
+    });
+  });
+
+/** `changes` may hold `journalOpen`, `selectedSwing` and `selectedDistanceFt`. */
+export const updateLoggerState = (database, sessionId, changes) =>
+  database.write([TABLES.SESSIONS], (sql) => sql.updateRow(TABLES.SESSIONS, sessionId, changes));
+
+const applyJournalChanges = async (sql, sessionId, changes) => {
+  const session = await sql.getRow(TABLES.SESSIONS, sessionId);
+  const journal = journalSchema.parse({ ...session, ...changes });
+  await sql.updateRow(TABLES.SESSIONS, sessionId, {
+    ...journal,
+    searchText: buildSearchText(journal),
+  });
+};
+
+export const updateJournal = (database, sessionId, changes) =>
+  database.write([TABLES.SESSIONS], (sql) => applyJournalChanges(sql, sessionId, changes));
+
+export const completeSession = (database, sessionId, journal) =>
+  database.write([TABLES.SESSIONS], async (sql) => {
+    await applyJournalChanges(sql, sessionId, journal);
+    await sql.updateRow(TABLES.SESSIONS, sessionId, { complete: true, journalOpen: false });
+    await clearUndoSteps(sql, { sessionId });
+  });
+
+export const deleteSession = (database, sessionId) =>
+  database.write([TABLES.SESSIONS, TABLES.SHOTS, TABLES.PUTTS], (sql) =>
+    sql.deleteRow(TABLES.SESSIONS, sessionId),
+  );
