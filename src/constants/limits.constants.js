@@ -5,3 +5,13 @@ export const MAX_STAR_COUNT = 5;
 export const MAX_TARGET_LENGTH = 40;
 export const MAX_JOURNAL_TEXT_LENGTH = 20_000;
 export const MAX_SEARCH_LENGTH = 200;
+export const MAX_COURSE_LENGTH = 100;
+export const MAX_TEES_LENGTH = 30;
+
+export const PAR_RANGE = { min: 3, max: 6 };
+export const HOLE_SCORE_RANGE = { min: 1, max: 20 };
+export const SLOPE_RANGE = { min: 55, max: 155 };
+
+// Keyed by hole count.
+export const RATING_RANGES = { 9: { min: 25, max: 40 }, 18: { min: 55, max: 80 } };
+export const TOTAL_SCORE_RANGES = { 9: { min: 18, max: 180 }, 18: { min: 45, max: 360 } };

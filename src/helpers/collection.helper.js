@@ -31,3 +31,15 @@ export const splitIntoChunks = (items, chunkSize) =>
 /** Converts a `{ value: label }` map to a list of `{ value, label }`. */
 export const createOptions = (labels) =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+/** Returns an option for each integer from `min` to `max`, spoken as "<subject> <integer>". */
+export const createNumberOptions = ({ min, max }, subject) =>
+  createRange(min, max - min + 1).map((value) => ({
+    value,
+    label: String(value),
+    accessibleName: `${subject} ${value}`,
+  }));
+
+/** True when applying `changes` would alter `row`. */
+export const hasChanges = (row, changes) =>
+  Object.entries(changes).some(([key, value]) => row[key] !== value);

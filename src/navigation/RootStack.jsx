@@ -7,6 +7,10 @@ import JournalScreen from '../screens/Practice/JournalScreen';
 import LoggerScreen from '../screens/Practice/LoggerScreen';
 import NewSessionScreen from '../screens/Practice/NewSessionScreen';
 import SessionDetailScreen from '../screens/Practice/SessionDetailScreen';
+import HandicapScreen from '../screens/Rounds/HandicapScreen';
+import RoundSetupScreen from '../screens/Rounds/RoundSetupScreen';
+import RoundSummaryScreen from '../screens/Rounds/RoundSummaryScreen';
+import ScorecardScreen from '../screens/Rounds/ScorecardScreen';
 import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -24,6 +28,11 @@ const RootStack = () => {
       <Stack.Screen name={ROUTES.BALL_EDIT} component={BallEditScreen} />
       <Stack.Screen name={ROUTES.JOURNAL} component={JournalScreen} />
       <Stack.Screen name={ROUTES.SESSION_DETAIL} component={SessionDetailScreen} />
+
+      <Stack.Screen name={ROUTES.ROUND_SETUP} component={RoundSetupScreen} />
+      <Stack.Screen name={ROUTES.SCORECARD} component={ScorecardScreen} />
+      <Stack.Screen name={ROUTES.ROUND_SUMMARY} component={RoundSummaryScreen} />
+      <Stack.Screen name={ROUTES.HANDICAP} component={HandicapScreen} />
     </Stack.Navigator>
   );
 };

@@ -2,6 +2,7 @@
 // Each write resolves to a change, `{ ballId, ball, lastTapAt }`, or to null if it changed nothing.
 // `ball` is null after a deletion, and `lastTapAt` is null when there is nothing left to undo.
 import { TABLES } from '../constants/tables.constants';
+import { hasChanges } from '../helpers/collection.helper';
 import { isPuttingSession } from '../helpers/session.helper';
 import { puttSchema, shotSchema } from '../schemas/ball.schema';
 import { getLastUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
@@ -30,10 +31,7 @@ const recordChange = async (sql, session, { previousBall, ball }) => {
 
 const applyBallChanges = async (sql, session, previousBall, getChanges) => {
   const changes = previousBall && getChanges(previousBall);
-  const isUnchanged = Object.entries(changes ?? {}).every(
-    ([key, value]) => previousBall[key] === value,
-  );
-  if (isUnchanged) return null;
+  if (changes === null || !hasChanges(previousBall, changes)) return null;
 
   const values = parseBall(session, { ...previousBall, ...changes });
   await sql.updateRow(getBallTable(session), previousBall.id, values);

@@ -12,6 +12,7 @@ export const typography = {
   heroFigure: { ...strong, ...tabular, fontSize: 40, lineHeight: 46 },
   figure: { ...strong, ...tabular, fontSize: 24, lineHeight: 30 },
   number: { ...strong, ...tabular, fontSize: 15, lineHeight: 20 },
+  tableNumber: { ...regular, ...tabular, fontSize: 14, lineHeight: 20 },
   smallNumber: { ...regular, ...tabular, fontSize: 13, lineHeight: 18 },
   heading: { ...strong, fontSize: 18, lineHeight: 24 },
   strong: { ...strong, fontSize: 15, lineHeight: 20 },

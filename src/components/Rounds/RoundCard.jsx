@@ -1,0 +1,117 @@
+import { useWindowDimensions, View } from 'react-native';
+import PropTypes from 'prop-types';
+import { NINES } from '../../constants/rounds.constants';
+import { sumBy } from '../../helpers/collection.helper';
+import { NO_VALUE } from '../../helpers/format.helper';
+import { getNineHoles } from '../../helpers/round.helper';
+import { commonStyles } from '../../styles/common.styles';
+import { styles } from '../../styles/rounds.styles';
+import AppText from '../AppText';
+import Panel from '../Panel';
+import Touchable from '../Touchable';
+import ScoreMark, { ScoreMarkKey } from './ScoreMark';
+
+const COLUMN_LABELS = ['Hole', 'Par', 'Score', 'Putts'];
+
+const sumColumn = (holes, column) =>
+  holes.some((hole) => hole[column] !== null) ? sumBy(holes, (hole) => hole[column]) : null;
+
+const describeRow = (label, { par, score, putts }) =>
+  `${label}, par ${par}, score ${score ?? 'blank'}, putts ${putts ?? 'blank'}`;
+
+const CardCell = (textProps) => (
+  <AppText variant="smallNumber" tone="quiet" isControl style={styles.cardCell} {...textProps} />
+);
+
+const HoleRow = ({ hole, onPress }) => (
+  <Touchable
+    aria-label={describeRow(`Hole ${hole.number}`, hole)}
+    style={[styles.cardRow, commonStyles.divided]}
+    onPress={onPress}
+  >
+    <CardCell tone="text">{hole.number}</CardCell>
+    <CardCell>{hole.par}</CardCell>
+    <View style={styles.cardCell}>
+      <ScoreMark score={hole.score} par={hole.par} />
+    </View>
+    <CardCell>{hole.pickedUp ? 'PU' : (hole.putts ?? '·')}</CardCell>
+  </Touchable>
+);
+
+HoleRow.propTypes = { hole: PropTypes.object.isRequired, onPress: PropTypes.func.isRequired };
+
+const TotalRow = ({ label, holes }) => {
+  const [par, score, putts] = ['par', 'score', 'putts'].map((column) => sumColumn(holes, column));
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={describeRow(label, { par, score, putts })}
+      style={[styles.cardRow, commonStyles.divided]}
+    >
+      <CardCell variant="small" tone="gold">
+        {label}
+      </CardCell>
+      <CardCell>{par}</CardCell>
+      <CardCell variant="number" tone="gold">
+        {score ?? NO_VALUE}
+      </CardCell>
+      <CardCell>{putts ?? NO_VALUE}</CardCell>
+    </View>
+  );
+};
+
+TotalRow.propTypes = { label: PropTypes.string.isRequired, holes: PropTypes.array.isRequired };
+
+/** The card, one column for each nine, so that every hole is a full-size target. */
+const RoundCard = ({ holes, onSelectHole }) => {
+  const { fontScale } = useWindowDimensions();
+  const playedNines = NINES.filter((nine) => getNineHoles(holes, nine).length > 0);
+
+  return (
+    <Panel
+      caption="Card"
+      accessory={
+        <AppText variant="tiny" tone="quiet">
+          Tap a hole to correct it
+        </AppText>
+      }
+    >
+      <View style={styles.nineColumns}>
+        {playedNines.map((nine) => (
+          <View
+            key={nine.label}
+            style={[styles.nineColumn, fontScale > 1 && styles.wideNineColumn]}
+          >
+            <View style={[styles.cardRow, styles.cardHeaderRow]}>
+              {COLUMN_LABELS.map((label) => (
+                <CardCell key={label} variant="tiny">
+                  {label}
+                </CardCell>
+              ))}
+            </View>
+            {getNineHoles(holes, nine).map((hole) => (
+              <HoleRow key={hole.number} hole={hole} onPress={() => onSelectHole(hole.number)} />
+            ))}
+            <TotalRow label={nine.totalLabel} holes={getNineHoles(holes, nine)} />
+            {nine === playedNines.at(-1) && <TotalRow label="Total" holes={holes} />}
+          </View>
+        ))}
+      </View>
+      <ScoreMarkKey />
+      {holes.some((hole) => hole.pickedUp) && (
+        <AppText variant="tiny" tone="quiet">
+          PU: picked up
+        </AppText>
+      )}
+    </Panel>
+  );
+};
+
+RoundCard.propTypes = {
+  holes: PropTypes.array.isRequired,
+  onSelectHole: PropTypes.func.isRequired,
+};
+
+export default RoundCard;

@@ -1,0 +1,50 @@
+import { formatCount, formatList, joinParts } from './format.helper';
+import { computeHoleStats } from './holeStats.helper';
+import { getRunningTotals, getScoredHoles, isRoundComplete, isTotalOnly } from './round.helper';
+
+export const formatToPar = (toPar) => {
+  if (toPar === 0) return 'E';
+  return toPar > 0 ? `+${toPar}` : `−${-toPar}`;
+};
+
+/** Returns "hole 7", "holes 7 and 12", or "holes 10 to 18" for a longer unbroken run. */
+export const formatHoleNumbers = (holes) => {
+  const numbers = holes.map((hole) => hole.number);
+  const isLongRun = numbers.length > 3 && numbers.at(-1) - numbers[0] === numbers.length - 1;
+  if (isLongRun) return `holes ${numbers[0]} to ${numbers.at(-1)}`;
+  return `${numbers.length === 1 ? 'hole' : 'holes'} ${formatList(numbers)}`;
+};
+
+export const getCourseName = (round) => round.course || 'Unnamed course';
+
+export const getFullRoundName = ({ rounds }) => formatList([...new Set(rounds.map(getCourseName))]);
+
+/** Shows at least one decimal, and both decimals of a halved rating such as 35.65. */
+export const formatRating = (rating) =>
+  Number.isInteger(rating) ? rating.toFixed(1) : String(rating);
+
+export const describeTees = ({ tees, rating, slope }) =>
+  joinParts([tees, rating !== null && `${formatRating(rating)} / ${slope}`]);
+
+const describeScore = (round) => {
+  if (isTotalOnly(round)) return String(round.totalScore);
+  const { scoredCount, strokes, toPar } = getRunningTotals(round.holes);
+  return scoredCount > 0 && `${strokes}\u00a0(${formatToPar(toPar)})`;
+};
+
+/** Returns the card text for `round` in a list. */
+export const describeRoundEntry = (round) => {
+  const { greens, putts } = computeHoleStats(round.holes);
+  const scoredCount = getScoredHoles(round.holes).length;
+  const isPartial = scoredCount < round.holes.length;
+  return {
+    title: joinParts([getCourseName(round), describeScore(round)]),
+    subtitle: joinParts([
+      !isRoundComplete(round) && 'In progress',
+      isPartial ? `${scoredCount} of ${round.holeCount} holes` : `${round.holeCount} holes`,
+      isTotalOnly(round) && 'Total only',
+      !isPartial && greens.holeCount > 0 && formatCount(greens.count, 'green'),
+      !isPartial && putts.holeCount > 0 && formatCount(putts.count, 'putt'),
+    ]),
+  };
+};
