@@ -1,7 +1,11 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { openConnection } from './src/database/connection';
+import { deviceFiles } from './src/services/files.service';
+import { deviceReminders } from './src/services/reminders.service';
 
-const ProductionApp = () => <App openConnection={openConnection} />;
+const services = { openConnection, files: deviceFiles, reminders: deviceReminders };
+
+const ProductionApp = () => <App {...services} />;
 
 registerRootComponent(ProductionApp);

@@ -15,3 +15,9 @@ export const SLOPE_RANGE = { min: 55, max: 155 };
 // Keyed by hole count.
 export const RATING_RANGES = { 9: { min: 25, max: 40 }, 18: { min: 55, max: 80 } };
 export const TOTAL_SCORE_RANGES = { 9: { min: 18, max: 180 }, 18: { min: 45, max: 360 } };
+
+export const MAX_CLUB_NAME_LENGTH = 24;
+export const MAX_TOTAL_YD = 450;
+export const LOFT_RANGE = { min: 1, max: 75 };
+export const WEEKLY_MINUTES_RANGE = { min: 1, max: 5000 };
+export const MAX_HANDICAP_INDEX = 54;

@@ -21,6 +21,7 @@ export const ROUTES = {
   GOALS: 'Goals',
   GOAL_FORM: 'GoalForm',
 
+  DISTANCES_FORM: 'DistancesForm',
   CLUB_DETAIL: 'ClubDetail',
   CLUB_FORM: 'ClubForm',
 

@@ -1,3 +1,4 @@
+// Parent tables precede the tables that reference them.
 export const TABLES = {
   SETTINGS: 'settings',
   WEEKLY_TARGETS: 'weekly_targets',

@@ -1,9 +1,8 @@
+import { MAX_HANDICAP_INDEX } from '../constants/limits.constants';
 import { HANDICAP_WINDOW_SIZE, MAX_STROKES_OVER_PAR } from '../constants/rounds.constants';
 import { sortBy, sumBy } from './collection.helper';
 import { formatTenths } from './format.helper';
 import { getGrossScore, pairNines } from './round.helper';
-
-export const MAX_INDEX = 54;
 
 // Thousandths hold a halved rating (35.65) and a mean slope (124.5) as exact integers.
 const INTEGER_SCALE = 1000;
@@ -51,7 +50,7 @@ export const estimateIndex = (differentials) => {
     sumBy(lowestTenths, (value) => value),
     rule.lowestCount,
   );
-  return Math.min((meanTenths + rule.adjustment * 10) / 10, MAX_INDEX);
+  return Math.min((meanTenths + rule.adjustment * 10) / 10, MAX_HANDICAP_INDEX);
 };
 
 const getAdjustedGross = (round) =>

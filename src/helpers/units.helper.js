@@ -1,4 +1,5 @@
 import { METRES_PER_FOOT, METRES_PER_YARD, UNITS } from '../constants/units.constants';
+import { formatFieldNumber, NO_VALUE } from './format.helper';
 import { roundDecimal } from './number.helper';
 
 export const convertToYards = (value, unit) =>
@@ -17,7 +18,11 @@ export const convertFromFeet = (feet, unit) =>
 export const getDisplayDistance = (yards, unit) =>
   yards === null ? null : roundDecimal(convertFromYards(yards, unit), 1);
 
-export const formatDistance = (yards, unit) => `${getDisplayDistance(yards, unit)} ${unit}`;
+export const formatDistance = (yards, unit) =>
+  yards === null ? NO_VALUE : `${getDisplayDistance(yards, unit)} ${unit}`;
+
+export const formatFieldDistance = (yards, unit) =>
+  formatFieldNumber(getDisplayDistance(yards, unit));
 
 export const formatPuttDistance = (feet, unit) =>
   `${roundDecimal(convertFromFeet(feet, unit), 1)} ${unit}`;

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ROUTES } from '../constants/routes.constants';
+import GoalFormScreen from '../screens/Goals/GoalFormScreen';
+import GoalsScreen from '../screens/Goals/GoalsScreen';
 import BallEditScreen from '../screens/Practice/BallEditScreen';
 import BallListScreen from '../screens/Practice/BallListScreen';
 import JournalScreen from '../screens/Practice/JournalScreen';
@@ -11,6 +13,12 @@ import HandicapScreen from '../screens/Rounds/HandicapScreen';
 import RoundSetupScreen from '../screens/Rounds/RoundSetupScreen';
 import RoundSummaryScreen from '../screens/Rounds/RoundSummaryScreen';
 import ScorecardScreen from '../screens/Rounds/ScorecardScreen';
+import AboutScreen from '../screens/Settings/AboutScreen';
+import BagScreen from '../screens/Settings/BagScreen';
+import SettingsScreen from '../screens/Settings/SettingsScreen';
+import ClubDetailScreen from '../screens/Yardage/ClubDetailScreen';
+import ClubFormScreen from '../screens/Yardage/ClubFormScreen';
+import DistancesFormScreen from '../screens/Yardage/DistancesFormScreen';
 import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -33,6 +41,17 @@ const RootStack = () => {
       <Stack.Screen name={ROUTES.SCORECARD} component={ScorecardScreen} />
       <Stack.Screen name={ROUTES.ROUND_SUMMARY} component={RoundSummaryScreen} />
       <Stack.Screen name={ROUTES.HANDICAP} component={HandicapScreen} />
+
+      <Stack.Screen name={ROUTES.GOALS} component={GoalsScreen} />
+      <Stack.Screen name={ROUTES.GOAL_FORM} component={GoalFormScreen} />
+
+      <Stack.Screen name={ROUTES.DISTANCES_FORM} component={DistancesFormScreen} />
+      <Stack.Screen name={ROUTES.CLUB_DETAIL} component={ClubDetailScreen} />
+      <Stack.Screen name={ROUTES.CLUB_FORM} component={ClubFormScreen} />
+
+      <Stack.Screen name={ROUTES.SETTINGS} component={SettingsScreen} />
+      <Stack.Screen name={ROUTES.BAG} component={BagScreen} />
+      <Stack.Screen name={ROUTES.ABOUT} component={AboutScreen} />
     </Stack.Navigator>
   );
 };

@@ -4,7 +4,7 @@ import StartupStatus from '../components/StartupStatus';
 import DatabaseContext from '../context/Database.context';
 import { NewerSchemaError } from '../database/migrate';
 import { INITIAL_QUERY_STATE, queryReducer } from '../reducers/query.reducer';
-import { openJournalDatabase } from '../services/startup.db.js';
+import { openJournalDatabase } from '../services/journal.db.js';
 
 const DatabaseProvider = ({ openConnection, children }) => {
   const [{ data: database, error, attemptCount }, dispatch] = useReducer(

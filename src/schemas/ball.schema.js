@@ -50,8 +50,8 @@ export const puttSchema = z
   })
   .refine((putt) => !(putt.made && putt.missSide), { path: ['missSide'] });
 
-export const createCarryFormSchema = (unit, storedYd) =>
-  z.object({ carryYd: createDistanceField({ maxYd: MAX_CARRY_YD, unit, storedYd }) });
+export const createCarryField = (unit, storedYd) =>
+  createDistanceField({ maxYd: MAX_CARRY_YD, unit, storedYd });
 
 // A number alone, or followed by the current unit, is a distance. Anything else is text.
 const splitTarget = (text, unit) => {
@@ -61,20 +61,18 @@ const splitTarget = (text, unit) => {
     : { targetText: null, targetYd: distanceText };
 };
 
-/** Outputs `{ target: { targetText, targetYd } }` from the single typed `target` field. */
-export const createTargetFormSchema = (unit, storedYd) => {
+/** One typed field that outputs `{ targetText, targetYd }`. */
+export const createTargetField = (unit, storedYd) => {
   const targetSchema = z.object({
     targetText: targetTextSchema.nullable(),
-    targetYd: createDistanceField({ maxYd: MAX_CARRY_YD, unit, storedYd }),
+    targetYd: createCarryField(unit, storedYd),
   });
-  return z.object({
-    target: z
-      .string()
-      .trim()
-      .transform((text, context) => {
-        const { data, error } = targetSchema.safeParse(splitTarget(text, unit));
-        if (error) context.addIssue(error.issues[0].message);
-        return data;
-      }),
-  });
+  return z
+    .string()
+    .trim()
+    .transform((text, context) => {
+      const { data, error } = targetSchema.safeParse(splitTarget(text, unit));
+      if (error) context.addIssue(error.issues[0].message);
+      return data;
+    });
 };

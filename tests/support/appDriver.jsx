@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { createMemoryReminders } from '../../dev/standIns/memoryReminders';
+import { createMemoryFiles } from './memoryFiles';
 import { createSqlConnection } from './sqlConnection';
 
 const IDLE_TASK_COUNT = 5;
@@ -17,6 +19,9 @@ export const waitForIdle = async () => {
 /** Launches the whole app and returns the services it runs on. */
 export const launchApp = async (overrides = {}) => {
   const services = {
+    files: createMemoryFiles(),
+    reminders: createMemoryReminders(),
+    ...overrides,
     connection: overrides.connection ?? (await createSqlConnection()),
   };
   activeConnection = services.connection;

@@ -1,4 +1,4 @@
-import { openJournalDatabase } from '../../src/services/startup.db.js';
+import { openJournalDatabase } from '../../src/services/journal.db.js';
 import { createSqlConnection } from './sqlConnection';
 
 /** Returns `{ connection, database }` in the state of a fresh install. */

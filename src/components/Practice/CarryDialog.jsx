@@ -1,30 +1,19 @@
 import PropTypes from 'prop-types';
 import { UNIT_NAMES } from '../../constants/units.constants';
-import { formatFieldNumber } from '../../helpers/format.helper';
-import { getDisplayDistance } from '../../helpers/units.helper';
-import { createCarryFormSchema } from '../../schemas/ball.schema';
-import FormDialog from '../Dialogs/FormDialog';
-import TextField from '../Forms/TextField';
+import { formatFieldDistance } from '../../helpers/units.helper';
+import { createCarryField } from '../../schemas/ball.schema';
+import FieldDialog from '../Dialogs/FieldDialog';
 
 const CarryDialog = ({ carryYd, unit, onSave, onClose }) => (
-  <FormDialog
+  <FieldDialog
     title="How far did it fly?"
-    schema={createCarryFormSchema(unit, carryYd)}
-    defaultValues={{ carryYd: formatFieldNumber(getDisplayDistance(carryYd, unit)) }}
+    label={`Carry in ${UNIT_NAMES[unit]}`}
+    inputMode="decimal"
+    schema={createCarryField(unit, carryYd)}
+    defaultText={formatFieldDistance(carryYd, unit)}
     onSave={onSave}
     onClose={onClose}
-  >
-    {(submit) => (
-      <TextField
-        name="carryYd"
-        label={`Carry in ${UNIT_NAMES[unit]}`}
-        inputMode="decimal"
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={submit}
-      />
-    )}
-  </FormDialog>
+  />
 );
 
 CarryDialog.propTypes = {

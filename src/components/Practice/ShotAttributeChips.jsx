@@ -94,7 +94,7 @@ const ShotAttributeChips = ({
         <CarryDialog
           carryYd={carryYd}
           unit={unit}
-          onSave={(changes) => onChange(describeCarry(changes.carryYd), () => changes)}
+          onSave={(yards) => onChange(describeCarry(yards), () => ({ carryYd: yards }))}
           onClose={carryDialog.close}
         />
       )}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { STRIKE_OUTCOMES, SWING_LABELS } from '../../constants/practice.constants';
-import { abbreviateClubName, createClubOptions } from '../../helpers/clubStrip.helper';
+import { abbreviateClubName, createClubOptions } from '../../helpers/club.helper';
 import { createOptions } from '../../helpers/collection.helper';
 import { styles } from '../../styles/practice.styles';
 import ChoiceGroup from '../ChoiceGroup';

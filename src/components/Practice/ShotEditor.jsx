@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { STRIKE_LABELS, SWING_LABELS } from '../../constants/practice.constants';
-import { createClubOptions, getSelectableClubs } from '../../helpers/clubStrip.helper';
+import { createClubOptions, getSelectableClubs } from '../../helpers/club.helper';
 import { createOptions, findById } from '../../helpers/collection.helper';
 import { styles } from '../../styles/choice.styles';
 import ChoiceGroup from '../ChoiceGroup';

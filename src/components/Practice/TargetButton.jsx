@@ -1,13 +1,11 @@
 import PropTypes from 'prop-types';
 import { UNIT_NAMES } from '../../constants/units.constants';
-import { formatFieldNumber } from '../../helpers/format.helper';
 import { describeTarget } from '../../helpers/shot.helper';
-import { getDisplayDistance } from '../../helpers/units.helper';
+import { formatFieldDistance } from '../../helpers/units.helper';
 import useDisclosure from '../../hooks/useDisclosure';
-import { createTargetFormSchema } from '../../schemas/ball.schema';
+import { createTargetField } from '../../schemas/ball.schema';
 import ChoiceButton from '../ChoiceButton';
-import FormDialog from '../Dialogs/FormDialog';
-import TextField from '../Forms/TextField';
+import FieldDialog from '../Dialogs/FieldDialog';
 
 const TargetButton = ({ target, unit, onChange }) => {
   const dialog = useDisclosure();
@@ -22,27 +20,15 @@ const TargetButton = ({ target, unit, onChange }) => {
         onPress={dialog.open}
       />
       {dialog.isOpen && (
-        <FormDialog
+        <FieldDialog
           title="What are you aiming at?"
-          schema={createTargetFormSchema(unit, target.targetYd)}
-          defaultValues={{
-            target:
-              target.targetText ?? formatFieldNumber(getDisplayDistance(target.targetYd, unit)),
-          }}
-          onSave={(values) => onChange(values.target)}
+          label="Target or distance"
+          hint={`A few words, or just a distance in ${UNIT_NAMES[unit]}.`}
+          schema={createTargetField(unit, target.targetYd)}
+          defaultText={target.targetText ?? formatFieldDistance(target.targetYd, unit)}
+          onSave={onChange}
           onClose={dialog.close}
-        >
-          {(submit) => (
-            <TextField
-              name="target"
-              label="Target or distance"
-              hint={`A few words, or just a distance in ${UNIT_NAMES[unit]}.`}
-              autoFocus
-              selectTextOnFocus
-              onSubmitEditing={submit}
-            />
-          )}
-        </FormDialog>
+        />
       )}
     </>
   );

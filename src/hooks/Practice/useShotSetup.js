@@ -1,10 +1,6 @@
 import { useMemo, useState } from 'react';
-import {
-  findRememberedTarget,
-  getSelectableClubs,
-  getStripClubs,
-  rankClubs,
-} from '../../helpers/clubStrip.helper';
+import { findRememberedTarget, getStripClubs, rankClubs } from '../../helpers/clubStrip.helper';
+import { getSelectableClubs } from '../../helpers/club.helper';
 
 /**
  * The club, target and swing length of the next shot. They change at the tap, ahead of their

@@ -1,4 +1,3 @@
-import AppText from '../../components/AppText';
 import EntryCard from '../../components/EntryCard';
 import FigureTable from '../../components/FigureTable';
 import FlowLayout from '../../components/Layout/FlowLayout';
@@ -7,6 +6,7 @@ import Panel from '../../components/Panel';
 import QueryContent from '../../components/QueryContent';
 import HandicapPanel from '../../components/Rounds/HandicapPanel';
 import SectionTitle from '../../components/SectionTitle';
+import TextPanel from '../../components/TextPanel';
 import { formatDay } from '../../helpers/day.helper';
 import { formatTenths, joinParts } from '../../helpers/format.helper';
 import { describeRoundEntry, getFullRoundName } from '../../helpers/roundText.helper';
@@ -68,13 +68,7 @@ const HandicapScreen = () => {
             </>
           )}
         </QueryContent>
-        <Panel caption="How it is worked out">
-          {METHOD_PARAGRAPHS.map((paragraph) => (
-            <AppText key={paragraph} variant="small" tone="quiet">
-              {paragraph}
-            </AppText>
-          ))}
-        </Panel>
+        <TextPanel caption="How it is worked out" paragraphs={METHOD_PARAGRAPHS} />
       </ScrollBody>
     </FlowLayout>
   );

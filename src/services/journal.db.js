@@ -8,7 +8,7 @@ import { initializeDatabase } from '../database/database';
 import { getSettings, SETTINGS_ROW_ID } from './settings.db.js';
 
 /** Inserts the bag and the weekly target of a fresh install. */
-export const insertDefaultRows = async (sql) => {
+const insertDefaultRows = async (sql) => {
   await sql.insertRow(TABLES.WEEKLY_TARGETS, DEFAULT_WEEKLY_TARGET);
   await sql.insertRows(
     TABLES.CLUBS,
@@ -27,3 +27,18 @@ export const openJournalDatabase = async (connection) => {
   }
   return database;
 };
+
+/** Empties every table except settings, in the caller's transaction. */
+export const deleteJournalRows = async (sql) => {
+  for (const table of ALL_TABLES.toReversed()) {
+    if (table !== TABLES.SETTINGS) await sql.run(`DELETE FROM ${table}`);
+  }
+};
+
+/** Returns the journal to a fresh install. The Pro columns of settings are kept. */
+export const resetJournal = (database) =>
+  database.write(ALL_TABLES, async (sql) => {
+    await deleteJournalRows(sql);
+    await insertDefaultRows(sql);
+    await sql.updateRow(TABLES.SETTINGS, SETTINGS_ROW_ID, DEFAULT_SETTINGS);
+  });

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const DeviceServicesContext = createContext(null);
+
+export default DeviceServicesContext;

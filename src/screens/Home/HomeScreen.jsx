@@ -1,0 +1,106 @@
+import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import ActionButton from '../../components/ActionButton';
+import DetailRow from '../../components/DetailRow';
+import EntryCard from '../../components/EntryCard';
+import GoalCard from '../../components/Goals/GoalCard';
+import FirstSteps from '../../components/Home/FirstSteps';
+import ResumeCard from '../../components/Home/ResumeCard';
+import WeekPanel from '../../components/Home/WeekPanel';
+import IconAction from '../../components/IconAction';
+import ScrollBody from '../../components/Layout/ScrollBody';
+import TabLayout from '../../components/Layout/TabLayout';
+import LinkButton from '../../components/LinkButton';
+import Panel from '../../components/Panel';
+import QueryContent from '../../components/QueryContent';
+import SectionTitle from '../../components/SectionTitle';
+import { ROUTES } from '../../constants/routes.constants';
+import useHome from '../../hooks/Home/useHome';
+import { commonStyles } from '../../styles/common.styles';
+
+const HomeScreen = () => {
+  const { navigate } = useNavigation();
+  const { query, openEntry, removeEntry } = useHome();
+
+  return (
+    <TabLayout
+      title="Strikebook"
+      action={
+        <IconAction icon="cog-outline" label="Settings" onPress={() => navigate(ROUTES.SETTINGS)} />
+      }
+    >
+      <ScrollBody>
+        <QueryContent query={query}>
+          {({ week, unfinishedEntries, goals, recentEntries }) => (
+            <>
+              <WeekPanel week={week} />
+              {unfinishedEntries.map((entry, index) => (
+                <ResumeCard
+                  key={entry.key}
+                  entry={entry}
+                  isPrimary={index === 0}
+                  onResume={() => openEntry(entry)}
+                  onDiscard={() => removeEntry(entry)}
+                />
+              ))}
+              <View style={commonStyles.equalRow}>
+                <ActionButton
+                  label="New session"
+                  icon="golf-tee"
+                  variant={unfinishedEntries.length === 0 ? 'primary' : 'secondary'}
+                  style={commonStyles.fill}
+                  onPress={() => navigate(ROUTES.NEW_SESSION)}
+                />
+                <ActionButton
+                  label="New round"
+                  icon="flag-variant"
+                  style={commonStyles.fill}
+                  onPress={() => navigate(ROUTES.ROUND_SETUP)}
+                />
+              </View>
+              {recentEntries.length === 0 && <FirstSteps onOpenRoute={navigate} />}
+
+              <SectionTitle title="Goals">
+                <LinkButton
+                  label="See all"
+                  aria-label="See all goals"
+                  onPress={() => navigate(ROUTES.GOALS)}
+                />
+              </SectionTitle>
+              {goals.map((goal) => (
+                <GoalCard
+                  key={goal.id}
+                  goal={goal}
+                  onPress={() => navigate(ROUTES.GOAL_FORM, { goalId: goal.id })}
+                />
+              ))}
+              {goals.length === 0 && (
+                <Panel>
+                  <DetailRow
+                    icon="bullseye-arrow"
+                    label="Set a goal"
+                    description="Pick a number to chase."
+                    onPress={() => navigate(ROUTES.GOAL_FORM)}
+                  />
+                </Panel>
+              )}
+
+              {recentEntries.length > 0 && <SectionTitle title="Recent" />}
+              {recentEntries.map((entry) => (
+                <EntryCard
+                  key={entry.key}
+                  day={entry.record.playedOn}
+                  title={entry.title}
+                  subtitle={entry.subtitle}
+                  onPress={() => openEntry(entry)}
+                />
+              ))}
+            </>
+          )}
+        </QueryContent>
+      </ScrollBody>
+    </TabLayout>
+  );
+};
+
+export default HomeScreen;
