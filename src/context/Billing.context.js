@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const BillingContext = createContext(null);
+
+export default BillingContext;
