@@ -4,13 +4,14 @@ import PropTypes from 'prop-types';
 import { PaperProvider } from 'react-native-paper';
 import AppFrame from './src/components/Layout/AppFrame';
 import RootStack from './src/navigation/RootStack';
+import BillingProvider from './src/providers/BillingProvider';
 import CalendarProvider from './src/providers/CalendarProvider';
 import DatabaseProvider from './src/providers/DatabaseProvider';
 import DeviceServicesProvider from './src/providers/DeviceServicesProvider';
 import SettingsProvider from './src/providers/SettingsProvider';
 import { fontAssets, navigationTheme, paperTheme } from './src/theme';
 
-const App = ({ openConnection, files, reminders }) => {
+const App = ({ openConnection, billing, files, reminders }) => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // After a font error the app still runs, in the system font.
   const areFontsSettled = areFontsLoaded || fontError !== null;
@@ -21,11 +22,13 @@ const App = ({ openConnection, files, reminders }) => {
         <CalendarProvider>
           <SettingsProvider>
             <DeviceServicesProvider files={files} reminders={reminders}>
-              <PaperProvider theme={paperTheme}>
-                <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-                  {areFontsSettled && <RootStack />}
-                </NavigationContainer>
-              </PaperProvider>
+              <BillingProvider billing={billing}>
+                <PaperProvider theme={paperTheme}>
+                  <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+                    {areFontsSettled && <RootStack />}
+                  </NavigationContainer>
+                </PaperProvider>
+              </BillingProvider>
             </DeviceServicesProvider>
           </SettingsProvider>
         </CalendarProvider>
@@ -36,6 +39,7 @@ const App = ({ openConnection, files, reminders }) => {
 
 App.propTypes = {
   openConnection: PropTypes.func.isRequired,
+  billing: PropTypes.object.isRequired,
   files: PropTypes.object.isRequired,
   reminders: PropTypes.object.isRequired,
 };

@@ -1,26 +1,12 @@
 import { Platform } from 'react-native';
 import { registerRootComponent } from 'expo';
 import App from '../App';
-import { openConnection } from '../src/database/connection';
-import { deviceFiles } from '../src/services/files.service';
-import { createBrowserFiles } from './standIns/browserFiles';
-import { createMemoryReminders } from './standIns/memoryReminders';
 
-const createBrowserServices = () => ({
-  files: createBrowserFiles(),
-  reminders: createMemoryReminders(),
-});
-
-// expo-notifications logs a warning when it loads in a browser, so it is required only on a phone.
-const createPhoneServices = () => ({
-  files: deviceFiles,
-  reminders: require('../src/services/reminders.service').deviceReminders,
-});
-
-const services = {
-  openConnection,
-  ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
-};
+// Required lazily, because the phone modules log warnings as soon as they load in a browser.
+const services =
+  Platform.OS === 'web'
+    ? require('./browserServices').createBrowserServices()
+    : require('./phoneServices').createPhoneServices();
 
 const DevApp = () => <App {...services} />;
 

@@ -7,11 +7,11 @@ import LinkButton from './LinkButton';
 
 const RetryBanner = ({ message = 'Couldn’t save that. Nothing is lost.', onRetry }) => (
   <View style={styles.banner}>
-    <AlertText text={message} numberOfLines={3} style={commonStyles.fill} />
-    <LinkButton label="Retry" onPress={onRetry} />
+    <AlertText text={message} style={commonStyles.fill} />
+    {onRetry && <LinkButton label="Retry" onPress={onRetry} />}
   </View>
 );
 
-RetryBanner.propTypes = { message: PropTypes.string, onRetry: PropTypes.func.isRequired };
+RetryBanner.propTypes = { message: PropTypes.string, onRetry: PropTypes.func };
 
 export default RetryBanner;

@@ -21,6 +21,8 @@ export const ROUTES = {
   GOALS: 'Goals',
   GOAL_FORM: 'GoalForm',
 
+  EXPORT: 'Export',
+
   DISTANCES_FORM: 'DistancesForm',
   CLUB_DETAIL: 'ClubDetail',
   CLUB_FORM: 'ClubForm',

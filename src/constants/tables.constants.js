@@ -14,5 +14,6 @@ export const TABLES = {
 };
 
 export const ALL_TABLES = Object.values(TABLES);
+export const JOURNAL_TABLES = ALL_TABLES.filter((table) => table !== TABLES.SETTINGS);
 export const PRACTICE_TABLES = [TABLES.SESSIONS, TABLES.SHOTS, TABLES.PUTTS, TABLES.CLUBS];
 export const ROUND_TABLES = [TABLES.ROUNDS, TABLES.HOLES];

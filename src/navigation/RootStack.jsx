@@ -16,6 +16,7 @@ import ScorecardScreen from '../screens/Rounds/ScorecardScreen';
 import AboutScreen from '../screens/Settings/AboutScreen';
 import BagScreen from '../screens/Settings/BagScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
+import ExportScreen from '../screens/Stats/ExportScreen';
 import ClubDetailScreen from '../screens/Yardage/ClubDetailScreen';
 import ClubFormScreen from '../screens/Yardage/ClubFormScreen';
 import DistancesFormScreen from '../screens/Yardage/DistancesFormScreen';
@@ -52,6 +53,8 @@ const RootStack = () => {
       <Stack.Screen name={ROUTES.SETTINGS} component={SettingsScreen} />
       <Stack.Screen name={ROUTES.BAG} component={BagScreen} />
       <Stack.Screen name={ROUTES.ABOUT} component={AboutScreen} />
+
+      <Stack.Screen name={ROUTES.EXPORT} component={ExportScreen} />
     </Stack.Navigator>
   );
 };

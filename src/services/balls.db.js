@@ -2,10 +2,12 @@
 // Each write resolves to a change, `{ ballId, ball, lastTapAt }`, or to null if it changed nothing.
 // `ball` is null after a deletion, and `lastTapAt` is null when there is nothing left to undo.
 import { TABLES } from '../constants/tables.constants';
-import { hasChanges } from '../helpers/collection.helper';
+import { hasChanges, splitIntoChunks } from '../helpers/collection.helper';
 import { isPuttingSession } from '../helpers/session.helper';
 import { puttSchema, shotSchema } from '../schemas/ball.schema';
 import { getLastUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
+
+const INSERT_BATCH_SIZE = 500;
 
 const getBallTable = (session) => (isPuttingSession(session) ? TABLES.PUTTS : TABLES.SHOTS);
 
@@ -36,6 +38,16 @@ const applyBallChanges = async (sql, session, previousBall, getChanges) => {
   const values = parseBall(session, { ...previousBall, ...changes });
   await sql.updateRow(getBallTable(session), previousBall.id, values);
   return recordChange(sql, session, { previousBall, ball: { id: previousBall.id, ...values } });
+};
+
+/** Appends `balls` to `session` in the caller's transaction, with no undo steps. */
+export const insertBalls = async (sql, session, balls) => {
+  for (const batch of splitIntoChunks(balls, INSERT_BATCH_SIZE)) {
+    await sql.insertRows(
+      getBallTable(session),
+      batch.map((ball) => parseBall(session, { ...ball, sessionId: session.id })),
+    );
+  }
 };
 
 export const insertBall = (database, session, values) =>

@@ -3,7 +3,7 @@ import {
   DEFAULT_SETTINGS,
   DEFAULT_WEEKLY_TARGET,
 } from '../constants/defaults.constants';
-import { ALL_TABLES, TABLES } from '../constants/tables.constants';
+import { ALL_TABLES, JOURNAL_TABLES, TABLES } from '../constants/tables.constants';
 import { initializeDatabase } from '../database/database';
 import { getSettings, SETTINGS_ROW_ID } from './settings.db.js';
 
@@ -30,9 +30,7 @@ export const openJournalDatabase = async (connection) => {
 
 /** Empties every table except settings, in the caller's transaction. */
 export const deleteJournalRows = async (sql) => {
-  for (const table of ALL_TABLES.toReversed()) {
-    if (table !== TABLES.SETTINGS) await sql.run(`DELETE FROM ${table}`);
-  }
+  for (const table of JOURNAL_TABLES.toReversed()) await sql.run(`DELETE FROM ${table}`);
 };
 
 /** Returns the journal to a fresh install. The Pro columns of settings are kept. */

@@ -2,7 +2,7 @@ import { TABLES } from '../constants/tables.constants';
 import { getLocalDay } from '../helpers/day.helper';
 import { buildSearchText } from '../helpers/search.helper';
 import { journalSchema } from '../schemas/journal.schema';
-import { getBalls, getLastTapTime } from './balls.db.js';
+import { getBalls, getLastTapTime, insertBalls } from './balls.db.js';
 import { getClubs } from './clubs.db.js';
 import { getClubSelections } from './clubSelections.db.js';
 import { clearUndoSteps } from './undo.db.js';
@@ -63,6 +63,20 @@ export const insertSession = (database, { type }) =>
       selectedDistanceFt: previousSession?.selectedDistanceFt ?? null,
     });
   });
+
+/** Inserts a saved session with its `balls` in the caller's transaction and returns its id. */
+export const insertCompleteSession = async (sql, { type, startedAt, balls, ...values }) => {
+  const journal = journalSchema.parse(values);
+  const id = await sql.insertRow(TABLES.SESSIONS, {
+    type,
+    startedAt,
+    complete: true,
+    ...journal,
+    searchText: buildSearchText(journal),
+  });
+  await insertBalls(sql, { id, type }, balls);
+  return id;
+};
 
 /** `changes` may hold `journalOpen`, `selectedSwing` and `selectedDistanceFt`. */
 export const updateLoggerState = (database, sessionId, changes) =>

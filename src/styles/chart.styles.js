@@ -7,5 +7,8 @@ export const styles = StyleSheet.create({
   wideBarValue: { width: '30%' },
   barAnnotation: { marginLeft: '24%', paddingLeft: spacing.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  swatch: { width: spacing.md, height: spacing.md, borderRadius: radii.pill },
+  donut: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  tick: { width: 2, height: spacing.md },
+  dash: { width: spacing.md, height: 2 },
+  dot: { width: spacing.md, height: spacing.md, borderRadius: radii.pill },
 });

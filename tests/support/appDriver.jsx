@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createMemoryReminders } from '../../dev/standIns/memoryReminders';
+import { createTestStore } from '../../dev/standIns/testStore';
 import { createMemoryFiles } from './memoryFiles';
 import { createSqlConnection } from './sqlConnection';
 
@@ -19,6 +20,7 @@ export const waitForIdle = async () => {
 /** Launches the whole app and returns the services it runs on. */
 export const launchApp = async (overrides = {}) => {
   const services = {
+    billing: createTestStore(),
     files: createMemoryFiles(),
     reminders: createMemoryReminders(),
     ...overrides,

@@ -1,4 +1,4 @@
-import { ALL_TABLES } from '../../constants/tables.constants';
+import { JOURNAL_TABLES } from '../../constants/tables.constants';
 import { getHomeSummary } from '../../services/home.db.js';
 import useSessionActions from '../Practice/useSessionActions';
 import useRoundActions from '../Rounds/useRoundActions';
@@ -9,7 +9,7 @@ const useHome = () => {
   const { openRound, removeRound } = useRoundActions();
 
   return {
-    query: useLiveQuery(ALL_TABLES, getHomeSummary),
+    query: useLiveQuery(JOURNAL_TABLES, getHomeSummary),
     openEntry: ({ kind, record }) => (kind === 'session' ? openSession(record) : openRound(record)),
     removeEntry: ({ kind, record }) =>
       kind === 'session' ? removeSession(record.id) : removeRound(record.id),

@@ -12,15 +12,18 @@ import ScrollBody from '../../components/Layout/ScrollBody';
 import TabLayout from '../../components/Layout/TabLayout';
 import LinkButton from '../../components/LinkButton';
 import Panel from '../../components/Panel';
+import ProCard from '../../components/Pro/ProCard';
 import QueryContent from '../../components/QueryContent';
 import SectionTitle from '../../components/SectionTitle';
 import { ROUTES } from '../../constants/routes.constants';
 import useHome from '../../hooks/Home/useHome';
+import useSettings from '../../hooks/useSettings';
 import { commonStyles } from '../../styles/common.styles';
 
 const HomeScreen = () => {
   const { navigate } = useNavigation();
   const { query, openEntry, removeEntry } = useHome();
+  const { proUnlocked, proSource } = useSettings();
 
   return (
     <TabLayout
@@ -95,6 +98,7 @@ const HomeScreen = () => {
                   onPress={() => openEntry(entry)}
                 />
               ))}
+              <ProCard proUnlocked={proUnlocked} proSource={proSource} />
             </>
           )}
         </QueryContent>
