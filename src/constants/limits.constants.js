@@ -21,3 +21,5 @@ export const MAX_TOTAL_YD = 450;
 export const LOFT_RANGE = { min: 1, max: 75 };
 export const WEEKLY_MINUTES_RANGE = { min: 1, max: 5000 };
 export const MAX_HANDICAP_INDEX = 54;
+
+export const MAX_BACKUP_MEGABYTES = 150;

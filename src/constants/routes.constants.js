@@ -7,6 +7,7 @@ export const ROUTES = {
   YARDAGE: 'Yardage',
 
   NEW_SESSION: 'NewSession',
+  DRILL: 'Drill',
   LOGGER: 'Logger',
   BALL_LIST: 'BallList',
   BALL_EDIT: 'BallEdit',
@@ -28,6 +29,7 @@ export const ROUTES = {
   CLUB_FORM: 'ClubForm',
 
   SETTINGS: 'Settings',
+  BACKUP: 'Backup',
   BAG: 'Bag',
   ABOUT: 'About',
 };

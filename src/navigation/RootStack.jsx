@@ -14,6 +14,7 @@ import RoundSetupScreen from '../screens/Rounds/RoundSetupScreen';
 import RoundSummaryScreen from '../screens/Rounds/RoundSummaryScreen';
 import ScorecardScreen from '../screens/Rounds/ScorecardScreen';
 import AboutScreen from '../screens/Settings/AboutScreen';
+import BackupScreen from '../screens/Settings/BackupScreen';
 import BagScreen from '../screens/Settings/BagScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import ExportScreen from '../screens/Stats/ExportScreen';
@@ -55,6 +56,8 @@ const RootStack = () => {
       <Stack.Screen name={ROUTES.ABOUT} component={AboutScreen} />
 
       <Stack.Screen name={ROUTES.EXPORT} component={ExportScreen} />
+
+      <Stack.Screen name={ROUTES.BACKUP} component={BackupScreen} />
     </Stack.Navigator>
   );
 };

@@ -17,6 +17,7 @@ import {
   createTextSchema,
   createYardsSchema,
   idSchema,
+  timestampSchema,
 } from './field.schema';
 
 const allowUnknown = (schema) => schema.nullable().default(null);
@@ -36,7 +37,7 @@ export const shotSchema = z
     shape: allowUnknown(createEnumSchema(SHAPE_LABELS)),
     miss: allowUnknown(createEnumSchema(MISS_LABELS)),
     carryYd: allowUnknown(carryYdSchema),
-    createdAt: z.int(),
+    createdAt: timestampSchema,
   })
   .refine((shot) => !(shot.onTarget && isDirectionMiss(shot.miss)), { path: ['miss'] });
 
@@ -46,7 +47,7 @@ export const puttSchema = z
     distanceFt: z.number().min(PUTT_DISTANCE_SCALES.ft.min).max(PUTT_DISTANCE_SCALES.ft.max),
     made: z.boolean(),
     missSide: allowUnknown(createEnumSchema(MISS_SIDE_LABELS)),
-    createdAt: z.int(),
+    createdAt: timestampSchema,
   })
   .refine((putt) => !(putt.made && putt.missSide), { path: ['missSide'] });
 

@@ -8,6 +8,10 @@ import { convertFromYards, convertToYards, getDisplayDistance } from '../helpers
 
 export const idSchema = z.int().positive();
 
+const MAX_DATE_MS = 8.64e15;
+
+export const timestampSchema = z.int().min(-MAX_DATE_MS).max(MAX_DATE_MS);
+
 export const createEnumSchema = (labels) => z.enum(Object.keys(labels));
 
 export const createTextSchema = (maxLength) =>

@@ -10,13 +10,14 @@ const EXPORT_TASK = {
   title: 'Writing your files',
   failureMessage: 'The files couldn’t be written. Check that this phone has free storage.',
 };
+const SHARE_TASK = { failureMessage: 'The share sheet couldn’t be opened.' };
 
 /** Writes the export files on mount. */
 const useExport = () => {
   const database = useDatabase();
   const { files } = useDeviceServices();
   const task = useFileTask();
-  const shareFile = useFileSharing(task.runTask);
+  const shareFile = useFileSharing();
   const [isReady, setIsReady] = useState(false);
 
   const startExport = useEffectEvent(() =>
@@ -29,7 +30,10 @@ const useExport = () => {
     startExport();
   }, []);
 
-  return { task, isReady, shareExport: (fileName) => shareFile(fileName, CSV_MIME_TYPE) };
+  const shareExport = (fileName) =>
+    task.runTask(SHARE_TASK, () => shareFile(fileName, CSV_MIME_TYPE));
+
+  return { task, isReady, shareExport };
 };
 
 export default useExport;

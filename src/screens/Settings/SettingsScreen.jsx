@@ -11,6 +11,7 @@ import UnitsPanel from '../../components/Settings/UnitsPanel';
 import WeeklyTargetRow from '../../components/Settings/WeeklyTargetRow';
 import UnsavedWritesBanner from '../../components/UnsavedWritesBanner';
 import { ROUTES } from '../../constants/routes.constants';
+import { describeLastBackup } from '../../helpers/backupText.helper';
 import useReminder from '../../hooks/Settings/useReminder';
 import useSettingsActions from '../../hooks/Settings/useSettingsActions';
 import useSettings from '../../hooks/useSettings';
@@ -49,6 +50,12 @@ const SettingsScreen = () => {
         <ReminderPanel settings={settings} reminder={reminder} />
         <Panel>
           <RowList>
+            <DetailRow
+              icon="content-save-outline"
+              label="Journal backup"
+              description={describeLastBackup(settings.lastBackupAt)}
+              onPress={() => navigation.navigate(ROUTES.BACKUP)}
+            />
             <DetailRow
               icon="information-outline"
               label="About and privacy"
