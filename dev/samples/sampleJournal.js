@@ -12,7 +12,7 @@ import { insertRound } from '../../src/services/rounds.db.js';
 import { insertCompleteSession } from '../../src/services/sessions.db.js';
 import { countRows } from '../../src/services/tableScan.db.js';
 import { createSampleRound } from './sampleRounds';
-import { createSampleSession, SAMPLE_CARRIES_YD } from './sampleSessions';
+import { createSampleDrillSession, createSampleSession, SAMPLE_CARRIES_YD } from './sampleSessions';
 import { createSeededRandom } from './seededRandom';
 
 const SAMPLE_SIZES = {
@@ -21,7 +21,8 @@ const SAMPLE_SIZES = {
   large: { dayCount: 18_260, sessionCount: 8000, ballCount: 500_000, roundCount: 3000 },
 };
 
-const SEED = 18;
+const SEED = 7;
+const DRILL_INTERVAL = 10;
 const ROLL_FACTOR = 1.06;
 const SAMPLE_GOALS = [
   { metric: 'gir_pct', target: 50 },
@@ -47,14 +48,15 @@ const insertSampleSessions = async (
   { random, today, clubs },
   { dayCount, sessionCount, ballCount },
 ) => {
-  const countBallsBefore = (index) => Math.floor((ballCount * index) / sessionCount);
+  let remainingBallCount = ballCount;
   for (const index of createRange(0, sessionCount)) {
     const start = getEntryStart(today, dayCount, index, sessionCount);
-    const session = createSampleSession(
-      random,
-      countBallsBefore(index + 1) - countBallsBefore(index),
-      clubs,
-    );
+    const sessionBallCount = Math.round(remainingBallCount / (sessionCount - index));
+    const session =
+      index % DRILL_INTERVAL === 0
+        ? createSampleDrillSession(random)
+        : createSampleSession(random, sessionBallCount, clubs);
+    remainingBallCount -= session.balls.length;
     const ballIntervalMs = Math.floor((session.durationMin * MS_PER_MINUTE) / session.balls.length);
     const balls = session.balls.map((ball, ballIndex) => ({
       ...ball,

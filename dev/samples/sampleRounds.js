@@ -64,7 +64,7 @@ export const createSampleRound = (random, progress) => {
   const skill = {
     fairwayRate: 0.45 + 0.06 * progress,
     greenRate: 0.28 + 0.12 * progress,
-    scrambleRate: 0.2 + 0.04 * progress,
+    scrambleRate: 0.15 + 0.03 * progress,
     puttsPerRound: 34 + progress,
   };
   const holeCount = random.drawChance(0.15) ? 9 : 18;

@@ -1,5 +1,6 @@
 import { PUTT_DISTANCE_SCALES } from '../../src/constants/practice.constants';
 import { createRange, splitIntoChunks } from '../../src/helpers/collection.helper';
+import { findDrill } from '../../src/helpers/drill.helper';
 import { getTourMakeRate } from '../../src/helpers/putt.helper';
 
 export const SAMPLE_CARRIES_YD = {
@@ -21,7 +22,7 @@ export const SAMPLE_CARRIES_YD = {
 const BALLS_PER_SET = 10;
 const TYPE_WEIGHTS = {
   full_swing: 38,
-  putting: 22,
+  putting: 14,
   wedges: 15,
   chipping: 10,
   pitching: 7,
@@ -58,16 +59,18 @@ const JOURNAL_TEXTS = {
   ],
 };
 
+const createPutt = (random, distanceFt) => {
+  const made = random.drawChance(getTourMakeRate(distanceFt * 1.3));
+  return {
+    distanceFt,
+    made,
+    missSide: made ? null : random.drawWeighted({ low: 5, high: 2, short: 3, long: 1 }),
+  };
+};
+
 const createPuttSet = (random, ballCount) => {
   const distanceFt = random.drawItem(PUTT_DISTANCE_SCALES.ft.presets);
-  return createRange(0, ballCount).map(() => {
-    const made = random.drawChance(getTourMakeRate(distanceFt * 1.3));
-    return {
-      distanceFt,
-      made,
-      missSide: made ? null : random.drawWeighted({ low: 5, high: 2, short: 3, long: 1 }),
-    };
-  });
+  return createRange(0, ballCount).map(() => createPutt(random, distanceFt));
 };
 
 const drawMiss = (random, strike) =>
@@ -107,13 +110,9 @@ const createShotSet = (random, ballCount, type, clubs) => {
   });
 };
 
-/** Returns a session's type, journal and `ballCount` balls. */
-export const createSampleSession = (random, ballCount, clubs) => {
-  const type = random.drawWeighted(TYPE_WEIGHTS);
-  const createSet = type === 'putting' ? createPuttSet : createShotSet;
+const createJournal = (random) => {
   const drawStarCount = () => random.drawItem([2, 3, 3, 4, 4, 5]);
   return {
-    type,
     durationMin: random.drawItem([35, 40, 45, 50, 55, 60, 75]),
     rating: drawStarCount(),
     mood: drawStarCount(),
@@ -121,8 +120,25 @@ export const createSampleSession = (random, ballCount, clubs) => {
     ...Object.fromEntries(
       Object.entries(JOURNAL_TEXTS).map(([field, texts]) => [field, random.drawItem(texts)]),
     ),
-    balls: splitIntoChunks(createRange(0, ballCount), BALLS_PER_SET).flatMap((set) =>
-      createSet(random, set.length, type, clubs),
-    ),
   };
+};
+
+/** Returns a finished attempt at the 30-putt drill. */
+export const createSampleDrillSession = (random) => {
+  const { id: drillId, type, steps } = findDrill('never_twice');
+  const balls = steps.map(({ distanceFt }, drillStep) => ({
+    ...createPutt(random, distanceFt),
+    drillStep,
+  }));
+  return { ...createJournal(random), type, drillId, balls };
+};
+
+/** Returns a session's type, journal and `ballCount` balls. */
+export const createSampleSession = (random, ballCount, clubs) => {
+  const type = random.drawWeighted(TYPE_WEIGHTS);
+  const createSet = type === 'putting' ? createPuttSet : createShotSet;
+  const balls = splitIntoChunks(createRange(0, ballCount), BALLS_PER_SET).flatMap((set) =>
+    createSet(random, set.length, type, clubs),
+  );
+  return { ...createJournal(random), type, balls };
 };

@@ -49,7 +49,7 @@ ActionButton.propTypes = {
   label: PropTypes.string.isRequired,
   icon: PropTypes.string,
   variant: PropTypes.oneOf(Object.keys(TONES)),
-  size: PropTypes.oneOf(['compact', 'regular', 'large']),
+  size: PropTypes.oneOf(['compact', 'regular', 'large', 'narrow']),
   isBusy: PropTypes.bool,
   style: PropTypes.any,
 };

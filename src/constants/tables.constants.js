@@ -3,6 +3,7 @@ export const TABLES = {
   SETTINGS: 'settings',
   WEEKLY_TARGETS: 'weekly_targets',
   CLUBS: 'clubs',
+  CLUB_ALIASES: 'club_aliases',
   CLUB_SELECTIONS: 'club_selections',
   SESSIONS: 'sessions',
   SHOTS: 'shots',

@@ -7,6 +7,7 @@ import {
 } from '../constants/practice.constants';
 import { HOLES_PER_ROUND } from '../constants/rounds.constants';
 import { createRange, sumBy } from './collection.helper';
+import { findDrill } from './drill.helper';
 import { scoreFullRound } from './handicap.helper';
 import { computeHoleStats } from './holeStats.helper';
 import { roundDecimal } from './number.helper';
@@ -98,6 +99,7 @@ export const SESSION_COLUMNS = {
   date: (session) => session.playedOn,
   started_at_utc: (session) => new Date(session.startedAt).toISOString(),
   practice_type: (session) => PRACTICE_TYPE_LABELS[session.type],
+  drill: (session) => findDrill(session.drillId)?.name,
   finished: (session) => session.complete,
   duration_min: (session) => session.durationMin,
   rating: (session) => session.rating,

@@ -1,6 +1,7 @@
 import { MAX_SESSION_MINUTES } from '../constants/limits.constants';
 import { PRACTICE_TYPE_LABELS } from '../constants/practice.constants';
 import { MS_PER_MINUTE } from './day.helper';
+import { findDrill } from './drill.helper';
 import { formatCount, joinParts } from './format.helper';
 
 const IDLE_TIMEOUT_MS = 30 * MS_PER_MINUTE;
@@ -20,7 +21,8 @@ export const getElapsedMinutes = ({ startedAt, lastTapAt, now }) => {
   return minutes > MAX_SESSION_MINUTES ? null : Math.max(minutes, 1);
 };
 
-export const getSessionName = (session) => PRACTICE_TYPE_LABELS[session.type];
+export const getSessionName = (session) =>
+  findDrill(session.drillId)?.name ?? PRACTICE_TYPE_LABELS[session.type];
 
 const describeBallCounts = ({ shotCount, puttCount, madeCount }) => {
   if (puttCount > 0) return `${madeCount} of ${puttCount} holed`;

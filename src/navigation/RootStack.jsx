@@ -5,6 +5,7 @@ import GoalFormScreen from '../screens/Goals/GoalFormScreen';
 import GoalsScreen from '../screens/Goals/GoalsScreen';
 import BallEditScreen from '../screens/Practice/BallEditScreen';
 import BallListScreen from '../screens/Practice/BallListScreen';
+import DrillScreen from '../screens/Practice/DrillScreen';
 import JournalScreen from '../screens/Practice/JournalScreen';
 import LoggerScreen from '../screens/Practice/LoggerScreen';
 import NewSessionScreen from '../screens/Practice/NewSessionScreen';
@@ -33,6 +34,7 @@ const RootStack = () => {
       <Stack.Screen name={ROUTES.TABS} component={MainTabs} />
 
       <Stack.Screen name={ROUTES.NEW_SESSION} component={NewSessionScreen} />
+      <Stack.Screen name={ROUTES.DRILL} component={DrillScreen} />
       <Stack.Screen name={ROUTES.LOGGER} component={LoggerScreen} />
       <Stack.Screen name={ROUTES.BALL_LIST} component={BallListScreen} />
       <Stack.Screen name={ROUTES.BALL_EDIT} component={BallEditScreen} />

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DRILLS } from '../constants/drills.constants';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../constants/files.constants';
 import { PRACTICE_TYPE_LABELS } from '../constants/practice.constants';
 import { TABLES } from '../constants/tables.constants';
@@ -17,6 +18,7 @@ const practiceTypeSchema = createEnumSchema(PRACTICE_TYPE_LABELS);
 export const BACKUP_ROW_SCHEMAS = {
   [TABLES.WEEKLY_TARGETS]: weeklyTargetSchema,
   [TABLES.CLUBS]: clubSchema.safeExtend({ id: idSchema, sortOrder: z.int(), retired: z.boolean() }),
+  [TABLES.CLUB_ALIASES]: z.object({ alias: z.string(), clubId: idSchema }),
   [TABLES.CLUB_SELECTIONS]: z.object({
     clubId: idSchema,
     practiceType: practiceTypeSchema,
@@ -28,6 +30,7 @@ export const BACKUP_ROW_SCHEMAS = {
     id: idSchema,
     type: practiceTypeSchema,
     startedAt: timestampSchema,
+    drillId: z.enum(DRILLS.map(({ id }) => id)).nullable(),
     complete: z.boolean(),
     journalOpen: z.boolean(),
     selectedSwing: shotSchema.shape.swing,

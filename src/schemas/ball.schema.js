@@ -37,6 +37,7 @@ export const shotSchema = z
     shape: allowUnknown(createEnumSchema(SHAPE_LABELS)),
     miss: allowUnknown(createEnumSchema(MISS_LABELS)),
     carryYd: allowUnknown(carryYdSchema),
+    drillStep: allowUnknown(z.int().nonnegative()),
     createdAt: timestampSchema,
   })
   .refine((shot) => !(shot.onTarget && isDirectionMiss(shot.miss)), { path: ['miss'] });
@@ -47,12 +48,16 @@ export const puttSchema = z
     distanceFt: z.number().min(PUTT_DISTANCE_SCALES.ft.min).max(PUTT_DISTANCE_SCALES.ft.max),
     made: z.boolean(),
     missSide: allowUnknown(createEnumSchema(MISS_SIDE_LABELS)),
+    drillStep: allowUnknown(z.int().nonnegative()),
     createdAt: timestampSchema,
   })
   .refine((putt) => !(putt.made && putt.missSide), { path: ['missSide'] });
 
 export const createCarryField = (unit, storedYd) =>
   createDistanceField({ maxYd: MAX_CARRY_YD, unit, storedYd });
+
+export const createRequiredCarryField = (unit) =>
+  createCarryField(unit, null).pipe(createYardsSchema(MAX_CARRY_YD, unit));
 
 // A number alone, or followed by the current unit, is a distance. Anything else is text.
 const splitTarget = (text, unit) => {

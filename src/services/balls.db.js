@@ -3,13 +3,15 @@
 // `ball` is null after a deletion, and `lastTapAt` is null when there is nothing left to undo.
 import { TABLES } from '../constants/tables.constants';
 import { hasChanges, splitIntoChunks } from '../helpers/collection.helper';
+import { findDrill, getNextDrillBall } from '../helpers/drill.helper';
 import { isPuttingSession } from '../helpers/session.helper';
 import { puttSchema, shotSchema } from '../schemas/ball.schema';
+import { getClubs } from './clubs.db.js';
 import { getLastUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
 
 const INSERT_BATCH_SIZE = 500;
 
-const getBallTable = (session) => (isPuttingSession(session) ? TABLES.PUTTS : TABLES.SHOTS);
+export const getBallTable = (session) => (isPuttingSession(session) ? TABLES.PUTTS : TABLES.SHOTS);
 
 const parseBall = (session, values) =>
   (isPuttingSession(session) ? puttSchema : shotSchema).parse(values);
@@ -50,9 +52,18 @@ export const insertBalls = async (sql, session, balls) => {
   }
 };
 
+// Resolved inside the transaction, so each of several quick taps gets its own step.
+const getDrillValues = async (sql, session) => {
+  const drill = findDrill(session.drillId);
+  return drill ? getNextDrillBall(drill, await getBalls(sql, session), await getClubs(sql)) : {};
+};
+
 export const insertBall = (database, session, values) =>
   database.write([getBallTable(session)], async (sql) => {
-    const ball = parseBall(session, { ...values, sessionId: session.id });
+    const drillValues = await getDrillValues(sql, session);
+    if (drillValues === null) return null;
+
+    const ball = parseBall(session, { ...values, ...drillValues, sessionId: session.id });
     const id = await sql.insertRow(getBallTable(session), ball);
     return recordChange(sql, session, { previousBall: null, ball: { id, ...ball } });
   });

@@ -1,15 +1,17 @@
 import { TABLES } from '../constants/tables.constants';
 import { getLocalDay } from '../helpers/day.helper';
+import { findDrill } from '../helpers/drill.helper';
 import { buildSearchText } from '../helpers/search.helper';
 import { journalSchema } from '../schemas/journal.schema';
 import { getBalls, getLastTapTime, insertBalls } from './balls.db.js';
 import { getClubs } from './clubs.db.js';
 import { getClubSelections } from './clubSelections.db.js';
+import { getDrillHistory } from './drills.db.js';
 import { clearUndoSteps } from './undo.db.js';
 
 const NEWEST_FIRST = 'ORDER BY playedOn DESC, startedAt DESC';
 
-/** Returns `{ session, balls, clubs, lastTapAt }`, or null if the session does not exist. */
+/** Returns a session with its balls, clubs and drill, or null if it does not exist. */
 export const getSessionDetail = async (sql, sessionId) => {
   const session = await sql.getRow(TABLES.SESSIONS, sessionId);
   if (session === null) return null;
@@ -17,6 +19,8 @@ export const getSessionDetail = async (sql, sessionId) => {
     session,
     balls: await getBalls(sql, session),
     clubs: await getClubs(sql),
+    drill: findDrill(session.drillId),
+    drillHistory: await getDrillHistory(sql, session.drillId),
     lastTapAt: await getLastTapTime(sql, sessionId),
   };
 };
@@ -49,15 +53,16 @@ export const getLastPracticeType = async (sql) =>
   (await sql.getFirst(`SELECT type FROM sessions ${NEWEST_FIRST} LIMIT 1`))?.type ?? 'full_swing';
 
 /** Starts a session and returns its id. The putt distance carries over from the previous one. */
-export const insertSession = (database, { type }) =>
+export const insertSession = (database, { type, drillId = null }) =>
   database.write([TABLES.SESSIONS], async (sql) => {
     const startedAt = Date.now();
     const previousSession = await sql.getFirst(
-      `SELECT selectedDistanceFt FROM sessions WHERE type = ? ${NEWEST_FIRST} LIMIT 1`,
+      `SELECT selectedDistanceFt FROM sessions WHERE type = ? AND drillId IS NULL ${NEWEST_FIRST} LIMIT 1`,
       [type],
     );
     return sql.insertRow(TABLES.SESSIONS, {
       type,
+      drillId,
       playedOn: getLocalDay(startedAt),
       startedAt,
       selectedDistanceFt: previousSession?.selectedDistanceFt ?? null,
@@ -65,10 +70,14 @@ export const insertSession = (database, { type }) =>
   });
 
 /** Inserts a saved session with its `balls` in the caller's transaction and returns its id. */
-export const insertCompleteSession = async (sql, { type, startedAt, balls, ...values }) => {
+export const insertCompleteSession = async (
+  sql,
+  { type, drillId = null, startedAt, balls, ...values },
+) => {
   const journal = journalSchema.parse(values);
   const id = await sql.insertRow(TABLES.SESSIONS, {
     type,
+    drillId,
     startedAt,
     complete: true,
     ...journal,

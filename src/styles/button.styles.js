@@ -19,6 +19,7 @@ export const styles = StyleSheet.create({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   regular: { minHeight: sizes.loggingButton },
   large: { minHeight: sizes.outcomeButton, paddingHorizontal: spacing.xs },
+  narrow: { minHeight: sizes.outcomeButton, paddingHorizontal: 0 },
   link: { ...centered, ...touchTarget },
   icon: { ...centered, ...touchTarget, borderRadius: radii.lg },
 });

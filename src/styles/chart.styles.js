@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
   barAnnotation: { marginLeft: '24%', paddingLeft: spacing.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   donut: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  bar: { width: spacing.lg, height: spacing.sm, borderRadius: 2 },
   tick: { width: 2, height: spacing.md },
   dash: { width: spacing.md, height: 2 },
   dot: { width: spacing.md, height: spacing.md, borderRadius: radii.pill },

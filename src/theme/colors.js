@@ -11,6 +11,7 @@ export const colors = {
   text: '#F5F1E6',
   quiet: '#A8A294',
   neutral: '#CFC8B4',
+  reference: '#7F9CC4',
   warning: '#E98B73',
   warningSurface: '#2D1915',
   selection: 'rgba(227, 185, 79, 0.6)',

@@ -4,7 +4,7 @@ import { styles } from '../../styles/chart.styles';
 import { commonStyles } from '../../styles/common.styles';
 import AppText from '../AppText';
 
-/** `items` are `{ label, color, shape? }`; `shape` is 'dot', 'tick' or 'dash'. */
+/** `items` are `{ label, color, shape? }`; `shape` is 'dot', 'bar', 'tick' or 'dash'. */
 const ChartLegend = ({ items }) => (
   <View style={styles.legend}>
     {items.map(({ label, color, shape = 'dot' }) => (

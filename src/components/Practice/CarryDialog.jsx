@@ -1,15 +1,15 @@
 import PropTypes from 'prop-types';
 import { UNIT_NAMES } from '../../constants/units.constants';
 import { formatFieldDistance } from '../../helpers/units.helper';
-import { createCarryField } from '../../schemas/ball.schema';
+import { createCarryField, createRequiredCarryField } from '../../schemas/ball.schema';
 import FieldDialog from '../Dialogs/FieldDialog';
 
-const CarryDialog = ({ carryYd, unit, onSave, onClose }) => (
+const CarryDialog = ({ carryYd, unit, isRequired = false, onSave, onClose }) => (
   <FieldDialog
     title="How far did it fly?"
     label={`Carry in ${UNIT_NAMES[unit]}`}
     inputMode="decimal"
-    schema={createCarryField(unit, carryYd)}
+    schema={isRequired ? createRequiredCarryField(unit) : createCarryField(unit, carryYd)}
     defaultText={formatFieldDistance(carryYd, unit)}
     onSave={onSave}
     onClose={onClose}
@@ -19,6 +19,7 @@ const CarryDialog = ({ carryYd, unit, onSave, onClose }) => (
 CarryDialog.propTypes = {
   carryYd: PropTypes.number,
   unit: PropTypes.string.isRequired,
+  isRequired: PropTypes.bool,
   onSave: PropTypes.func.isRequired,
   onClose: PropTypes.func.isRequired,
 };

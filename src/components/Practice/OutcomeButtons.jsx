@@ -4,6 +4,8 @@ import PropTypes from 'prop-types';
 import { commonStyles } from '../../styles/common.styles';
 import ActionButton from '../ActionButton';
 
+const MAX_LARGE_BUTTON_COUNT = 3;
+
 /** The main logging buttons. A tap logs a ball with `setupValues` plus the outcome's values. */
 const OutcomeButtons = ({ outcomes, setupValues, onLog }) => (
   <View style={commonStyles.equalRow}>
@@ -12,7 +14,7 @@ const OutcomeButtons = ({ outcomes, setupValues, onLog }) => (
         key={label}
         label={label}
         variant={variant}
-        size="large"
+        size={outcomes.length > MAX_LARGE_BUTTON_COUNT ? 'narrow' : 'large'}
         style={commonStyles.fill}
         onPress={() => onLog(label, { ...setupValues, ...values })}
       />
@@ -22,7 +24,7 @@ const OutcomeButtons = ({ outcomes, setupValues, onLog }) => (
 
 OutcomeButtons.propTypes = {
   outcomes: PropTypes.array.isRequired,
-  setupValues: PropTypes.object.isRequired,
+  setupValues: PropTypes.object,
   onLog: PropTypes.func.isRequired,
 };
 

@@ -33,6 +33,12 @@ CREATE TABLE clubs (
   retired INTEGER NOT NULL DEFAULT 0 CHECK (retired IN (0, 1))
 ) STRICT;
 
+-- The user's answer for a club name that an imported file used.
+CREATE TABLE club_aliases (
+  alias TEXT PRIMARY KEY,
+  clubId INTEGER NOT NULL REFERENCES clubs ON DELETE CASCADE
+) STRICT;
+
 -- When each club was last selected in the logger, and its target, for each practice type.
 CREATE TABLE club_selections (
   clubId INTEGER NOT NULL REFERENCES clubs ON DELETE CASCADE,
@@ -55,6 +61,7 @@ CREATE TABLE sessions (
   rating INTEGER CHECK (rating BETWEEN 1 AND 5),
   mood INTEGER CHECK (mood BETWEEN 1 AND 5),
   energy INTEGER CHECK (energy BETWEEN 1 AND 5),
+  drillId TEXT,
   -- Logger state that Resume restores.
   journalOpen INTEGER NOT NULL DEFAULT 0 CHECK (journalOpen IN (0, 1)),
   selectedSwing TEXT NOT NULL DEFAULT 'full',
@@ -68,6 +75,7 @@ CREATE TABLE sessions (
 ) STRICT;
 CREATE INDEX sessions_by_day ON sessions (playedOn, startedAt);
 CREATE INDEX sessions_by_type ON sessions (type, playedOn, startedAt);
+CREATE INDEX sessions_by_drill ON sessions (drillId) WHERE drillId IS NOT NULL;
 CREATE INDEX sessions_incomplete ON sessions (startedAt) WHERE complete = 0;
 
 CREATE TABLE shots (
@@ -82,6 +90,7 @@ CREATE TABLE shots (
   shape TEXT CHECK (shape IN ('hook', 'draw', 'straight', 'fade', 'slice')),
   miss TEXT CHECK (miss IN ('left', 'right', 'short', 'long', 'fat', 'thin', 'topped', 'shank')),
   carryYd REAL CHECK (carryYd > 0 AND carryYd <= 400),
+  drillStep INTEGER CHECK (drillStep >= 0),
   createdAt INTEGER NOT NULL,
   CHECK (NOT (onTarget = 1 AND miss IN ('left', 'right', 'short', 'long')))
 ) STRICT;
@@ -93,6 +102,7 @@ CREATE TABLE putts (
   distanceFt REAL NOT NULL CHECK (distanceFt > 0),
   made INTEGER NOT NULL CHECK (made IN (0, 1)),
   missSide TEXT CHECK (missSide IN ('low', 'high', 'short', 'long')),
+  drillStep INTEGER CHECK (drillStep >= 0),
   createdAt INTEGER NOT NULL,
   CHECK (made = 0 OR missSide IS NULL)
 ) STRICT;

@@ -13,14 +13,14 @@ import useWriteQueue from '../useWriteQueue';
  * The logger's writes. Each goes through `queue` and reaches the screen through `updateData` only
  * once it has committed. `logger` is referentially stable.
  */
-const useLogger = ({ id, type }, updateData) => {
+const useLogger = ({ id, type, drillId }, updateData) => {
   const queue = useWriteQueue();
   const { enqueue } = queue;
   const database = useDatabase();
   const navigation = useNavigation();
 
   const logger = useMemo(() => {
-    const session = { id, type, complete: false };
+    const session = { id, type, drillId, complete: false };
 
     const enqueueBallWrite = (label, hapticEffect, write) => {
       playHaptic(hapticEffect);
@@ -58,7 +58,7 @@ const useLogger = ({ id, type }, updateData) => {
       // Queued, so the journal opens only after every earlier tap is saved.
       finish: () => enqueue({ label: 'Finish', key: 'journalOpen', run: openJournal }),
     };
-  }, [database, navigation, id, type, enqueue, updateData]);
+  }, [database, navigation, id, type, drillId, enqueue, updateData]);
 
   useFocusEffect(logger.markJournalClosed);
 

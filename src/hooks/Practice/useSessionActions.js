@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.constants';
-import { deleteSession, insertSession } from '../../services/sessions.db.js';
+import { deleteSession } from '../../services/sessions.db.js';
 import useDatabase from '../useDatabase';
 
 const useSessionActions = () => {
@@ -15,7 +15,6 @@ const useSessionActions = () => {
 
   return {
     openSession,
-    createSession: (values) => insertSession(database, values),
     removeSession: (sessionId) => deleteSession(database, sessionId),
   };
 };

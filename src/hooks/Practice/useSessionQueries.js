@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useDebounce } from 'use-debounce';
 import { PRACTICE_TABLES } from '../../constants/tables.constants';
+import { getDrillHistory } from '../../services/drills.db.js';
 import { searchSessions } from '../../services/sessionList.db.js';
 import {
   getBallDetail,
@@ -32,6 +33,12 @@ export const useLoggerDetail = (sessionId) =>
     PRACTICE_TABLES,
     useCallback((sql) => getLoggerDetail(sql, sessionId), [sessionId]),
     { appliesOwnWrites: true },
+  );
+
+export const useDrillHistory = (drillId) =>
+  useLiveQuery(
+    PRACTICE_TABLES,
+    useCallback((sql) => getDrillHistory(sql, drillId), [drillId]),
   );
 
 export const useSessionSearch = (typedQuery, type) => {

@@ -1,32 +1,36 @@
 import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import DrillList from '../../components/Drills/DrillList';
 import BottomBar from '../../components/Layout/BottomBar';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import ScrollBody from '../../components/Layout/ScrollBody';
 import PracticeTypePicker from '../../components/Practice/PracticeTypePicker';
 import SectionTitle from '../../components/SectionTitle';
 import { ROUTES } from '../../constants/routes.constants';
-import useSessionActions from '../../hooks/Practice/useSessionActions';
 import { useLastPracticeType } from '../../hooks/Practice/useSessionQueries';
-import useFinishFlow from '../../hooks/useFinishFlow';
-import useSaveAction from '../../hooks/useSaveAction';
+import useSessionStart from '../../hooks/Practice/useSessionStart';
 
 const NewSessionScreen = () => {
-  const finishFlow = useFinishFlow();
-  const { createSession } = useSessionActions();
+  const navigation = useNavigation();
+  const start = useSessionStart();
   const { data: lastType } = useLastPracticeType();
   const [chosenType, setChosenType] = useState(null);
   const type = chosenType ?? lastType;
-  const start = useSaveAction(async () =>
-    finishFlow(ROUTES.LOGGER, { sessionId: await createSession({ type }) }),
-  );
 
   return (
     <FlowLayout title="New session">
       <ScrollBody>
         <SectionTitle title="What are you practising?" />
         <PracticeTypePicker value={type} onChange={setChosenType} />
+        <SectionTitle title="Or play a scored drill" />
+        <DrillList onSelect={(drillId) => navigation.navigate(ROUTES.DRILL, { drillId })} />
       </ScrollBody>
-      <BottomBar label="Start" isDisabled={!type} hasFailed={start.hasFailed} onPress={start.run} />
+      <BottomBar
+        label="Start"
+        isDisabled={!type}
+        hasFailed={start.hasFailed}
+        onPress={() => start.run({ type })}
+      />
     </FlowLayout>
   );
 };

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import LoggingBody from '../../components/Layout/LoggingBody';
 import MissSideChips from '../../components/Practice/MissSideChips';
 import OutcomeButtons from '../../components/Practice/OutcomeButtons';
 import PuttDistanceStepper from '../../components/Practice/PuttDistanceStepper';
@@ -14,7 +13,7 @@ import usePuttSetup from '../../hooks/Practice/usePuttSetup';
 import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useSettings from '../../hooks/useSettings';
 import { styles } from '../../styles/practice.styles';
-import LoggerStatus from './LoggerStatus';
+import LoggerBody from './LoggerBody';
 
 const PuttLogger = ({ detail, logger }) => {
   const { puttUnit } = useSettings();
@@ -28,39 +27,44 @@ const PuttLogger = ({ detail, logger }) => {
   const lastPutt = detail.balls.at(-1);
 
   return (
-    <LoggingBody
-      figures={
+    <LoggerBody
+      detail={detail}
+      logger={logger}
+      hint="Set the distance, then tap Made or Missed after each putt."
+      describeBall={(putt) => describePutt(putt, puttUnit)}
+      tally={
+        <PuttTally
+          caption={`From ${distanceLabel}`}
+          madeCount={currentSummary?.madeCount}
+          attemptCount={currentSummary?.attemptCount}
+          tourRate={getTourMakeRate(distanceFt)}
+        />
+      }
+      breakdown={hasOtherDistances && !isShortScreen && <PuttsByDistance summaries={summaries} />}
+      controls={
         <>
-          <PuttTally
-            caption={`From ${distanceLabel}`}
-            madeCount={currentSummary?.madeCount}
-            attemptCount={currentSummary?.attemptCount}
-            tourRate={getTourMakeRate(distanceFt)}
+          {' '}
+          <PuttDistanceStepper
+            distanceFt={distanceFt}
+            unit={puttUnit}
+            onStep={setup.stepDistance}
+            onSelect={setup.selectDistance}
           />
-          <LoggerStatus
-            detail={detail}
-            hint="Set the distance, then tap Made or Missed after each putt."
-            describeBall={(putt) => describePutt(putt, puttUnit)}
+          <View style={styles.controlDivider} />
+          <MissSideChips
+            missSide={lastPutt?.missSide}
+            isDimmed={lastPutt?.made !== false}
+            onChange={logger.changeLastBall}
           />
-          {hasOtherDistances && !isShortScreen && <PuttsByDistance summaries={summaries} />}
+          <UndoRow canUndo={detail.lastTapAt !== null} onUndo={logger.undo} />
+          <OutcomeButtons
+            outcomes={PUTT_OUTCOMES}
+            setupValues={setup.values}
+            onLog={logger.logBall}
+          />
         </>
       }
-    >
-      <PuttDistanceStepper
-        distanceFt={distanceFt}
-        unit={puttUnit}
-        onStep={setup.stepDistance}
-        onSelect={setup.selectDistance}
-      />
-      <View style={styles.controlDivider} />
-      <MissSideChips
-        missSide={lastPutt?.missSide}
-        isDimmed={lastPutt?.made !== false}
-        onChange={logger.changeLastBall}
-      />
-      <UndoRow canUndo={detail.lastTapAt !== null} onUndo={logger.undo} />
-      <OutcomeButtons outcomes={PUTT_OUTCOMES} setupValues={setup.values} onLog={logger.logBall} />
-    </LoggingBody>
+    />
   );
 };
 

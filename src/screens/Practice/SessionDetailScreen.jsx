@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ActionButton from '../../components/ActionButton';
 import DeleteButton from '../../components/DeleteButton';
+import DrillResult from '../../components/Drills/DrillResult';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import QueryScreen from '../../components/Layout/QueryScreen';
 import ScrollBody from '../../components/Layout/ScrollBody';
@@ -30,7 +31,7 @@ const SessionDetailScreen = () => {
 
   return (
     <QueryScreen title="Session" query={query}>
-      {({ session, balls, clubs }) => (
+      {({ session, balls, clubs, drill }) => (
         <FlowLayout
           title={getSessionName(session)}
           subtitle={joinParts([
@@ -45,6 +46,7 @@ const SessionDetailScreen = () => {
           }
         >
           <ScrollBody>
+            {drill && <DrillResult detail={query.data} />}
             <JournalSummary session={session} />
             {balls.length > 0 && (
               <>

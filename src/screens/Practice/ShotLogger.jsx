@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import LoggingBody from '../../components/Layout/LoggingBody';
 import ShotAttributeChips from '../../components/Practice/ShotAttributeChips';
 import ShotControls from '../../components/Practice/ShotControls';
 import ShotTally from '../../components/Practice/ShotTally';
@@ -7,7 +6,7 @@ import { describeShot } from '../../helpers/shot.helper';
 import useShotSetup from '../../hooks/Practice/useShotSetup';
 import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useSettings from '../../hooks/useSettings';
-import LoggerStatus from './LoggerStatus';
+import LoggerBody from './LoggerBody';
 
 const ShotLogger = ({ detail, logger }) => {
   const { distanceUnit } = useSettings();
@@ -16,36 +15,35 @@ const ShotLogger = ({ detail, logger }) => {
   const lastShot = detail.balls.at(-1);
 
   return (
-    <LoggingBody
-      figures={
+    <LoggerBody
+      detail={detail}
+      logger={logger}
+      hint="Tap Pure, Solid or Poor after each ball. The rest is optional."
+      describeBall={(shot) => describeShot(shot, detail.clubs, distanceUnit)}
+      tally={<ShotTally shots={detail.balls} />}
+      controls={
         <>
-          <ShotTally shots={detail.balls} />
-          <LoggerStatus
-            detail={detail}
-            hint="Tap Pure, Solid or Poor after each ball. The rest is optional."
-            describeBall={(shot) => describeShot(shot, detail.clubs, distanceUnit)}
+          {' '}
+          <ShotAttributeChips
+            shape={lastShot?.shape}
+            miss={lastShot?.miss}
+            onTarget={lastShot?.onTarget}
+            carryYd={lastShot?.carryYd}
+            unit={distanceUnit}
+            isFolded={isShortScreen}
+            isDimmed={!lastShot}
+            onChange={logger.changeLastBall}
+          />
+          <ShotControls
+            setup={setup}
+            unit={distanceUnit}
+            canUndo={detail.lastTapAt !== null}
+            onLog={logger.logBall}
+            onUndo={logger.undo}
           />
         </>
       }
-    >
-      <ShotAttributeChips
-        shape={lastShot?.shape}
-        miss={lastShot?.miss}
-        onTarget={lastShot?.onTarget}
-        carryYd={lastShot?.carryYd}
-        unit={distanceUnit}
-        isFolded={isShortScreen}
-        isDimmed={!lastShot}
-        onChange={logger.changeLastBall}
-      />
-      <ShotControls
-        setup={setup}
-        unit={distanceUnit}
-        canUndo={detail.lastTapAt !== null}
-        onLog={logger.logBall}
-        onUndo={logger.undo}
-      />
-    </LoggingBody>
+    />
   );
 };
 
