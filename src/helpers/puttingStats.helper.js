@@ -1,3 +1,4 @@
+import { getBogeyMakeRate } from './benchmark.helper';
 import { groupBy, sumBy } from './collection.helper';
 import { getTourMakeRate } from './putt.helper';
 import { formatPuttDistance } from './units.helper';
@@ -31,11 +32,15 @@ export const summarizePutting = (groups, unit) => {
     const attemptCount = sumBy(bandGroups, (group) => group.attemptCount);
     const weightRate = (getRate) =>
       sumBy(bandGroups, (group) => getRate(group.distanceFt) * group.attemptCount) / attemptCount;
+    const hasBogeyRates = bandGroups.every(
+      ({ distanceFt }) => getBogeyMakeRate(distanceFt) !== null,
+    );
     return {
       label: formatBandLabel(bandGroups, unit),
       attemptCount,
       madeCount: sumBy(bandGroups, (group) => group.madeCount),
       tourRate: weightRate(getTourMakeRate),
+      bogeyRate: hasBogeyRates ? weightRate(getBogeyMakeRate) : null,
     };
   });
 };

@@ -4,8 +4,8 @@ import Panel from '../Panel';
 import QueryContent from '../QueryContent';
 
 /** A captioned card over `query`. It shows `emptyMessage` when `children(data)` renders nothing. */
-const ChartSection = ({ caption, query, emptyMessage, children }) => (
-  <Panel caption={caption}>
+const ChartSection = ({ query, emptyMessage, children, ...panelProps }) => (
+  <Panel {...panelProps}>
     <QueryContent query={query}>
       {(data) => children(data) || <AppText tone="quiet">{emptyMessage}</AppText>}
     </QueryContent>
@@ -13,7 +13,6 @@ const ChartSection = ({ caption, query, emptyMessage, children }) => (
 );
 
 ChartSection.propTypes = {
-  caption: PropTypes.string.isRequired,
   query: PropTypes.object.isRequired,
   emptyMessage: PropTypes.string,
   children: PropTypes.func.isRequired,

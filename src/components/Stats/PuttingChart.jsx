@@ -1,18 +1,23 @@
 import PropTypes from 'prop-types';
-import { Line } from 'react-native-svg';
-import { formatInteger, formatPercent } from '../../helpers/format.helper';
+import { Circle, Line } from 'react-native-svg';
+import { formatInteger, formatPercent, joinParts } from '../../helpers/format.helper';
 import { colors } from '../../theme';
 import BarRow from '../Charts/BarRow';
 import ChartFigure from '../Charts/ChartFigure';
 import ChartLegend from '../Charts/ChartLegend';
 
 const LEGEND = [
-  { label: 'You', color: colors.gold },
+  { label: 'You', color: colors.gold, shape: 'bar' },
   { label: 'Tour average', color: colors.text, shape: 'tick' },
+  { label: 'Bogey golfer', color: colors.reference },
 ];
 
-const describeRow = ({ madeCount, attemptCount, tourRate }) =>
-  `${formatInteger(madeCount)} of ${formatInteger(attemptCount)} · tour ${formatPercent(tourRate)}`;
+const describeRow = ({ madeCount, attemptCount, tourRate, bogeyRate }) =>
+  joinParts([
+    `${formatInteger(madeCount)} of ${formatInteger(attemptCount)}`,
+    `tour ${formatPercent(tourRate)}`,
+    bogeyRate !== null && `bogey golfer ${formatPercent(bogeyRate)}`,
+  ]);
 
 const PuttingChart = ({ rows }) => (
   <ChartFigure
@@ -30,6 +35,15 @@ const PuttingChart = ({ rows }) => (
           detail={describeRow(row)}
         >
           <Line x1={tourX} x2={tourX} y1={0} y2="100%" stroke={colors.text} strokeWidth={2} />
+          {row.bogeyRate !== null && (
+            <Circle
+              cx={`${100 * row.bogeyRate}%`}
+              cy="50%"
+              r={4}
+              fill={colors.reference}
+              stroke={colors.page}
+            />
+          )}
         </BarRow>
       );
     })}

@@ -10,7 +10,7 @@ import Note from '../Note';
 
 const COLUMN_WIDTH_RATIO = 0.64;
 const LEGEND = [
-  { label: 'Minutes', color: colors.gold },
+  { label: 'Minutes', color: colors.gold, shape: 'bar' },
   { label: 'Weekly target', color: colors.text, shape: 'dash' },
 ];
 

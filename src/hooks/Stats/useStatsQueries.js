@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { EARLIEST_DAY } from '../../constants/defaults.constants';
 import { PRACTICE_TABLES, ROUND_TABLES, TABLES } from '../../constants/tables.constants';
+import { getPracticeAdvice } from '../../services/practiseNext.db.js';
 import {
   getMinutesByType,
   getPuttGroups,
@@ -11,12 +12,15 @@ import {
 } from '../../services/stats.db.js';
 import useLiveQuery from '../useLiveQuery';
 
+const ADVICE_TABLES = [...ROUND_TABLES, ...PRACTICE_TABLES];
 const PUTT_TABLES = [TABLES.PUTTS];
 const MINUTES_TABLES = [TABLES.SESSIONS, TABLES.WEEKLY_TARGETS];
 
 const getAllTimeMinutes = (sql) => getMinutesByType(sql, EARLIEST_DAY);
 
 export const useStatsWindow = () => useLiveQuery(ROUND_TABLES, getStatsWindow);
+
+export const usePracticeAdvice = () => useLiveQuery(ADVICE_TABLES, getPracticeAdvice);
 
 export const useScoreTrend = () => useLiveQuery(ROUND_TABLES, getScoreTrend);
 

@@ -8,8 +8,15 @@ import {
   WeeklyMinutesSection,
 } from './ChartSections';
 import PatternSection from './PatternSection';
+import PractiseNextSection from './PractiseNextSection';
 
 const SECTIONS = [
+  {
+    Section: PractiseNextSection,
+    caption: 'Practise next',
+    sketch: 'table',
+    description: 'The part of your game that lags golfers of your handicap, and a drill for it.',
+  },
   {
     Section: ScoreTrendSection,
     caption: 'Score trend',
