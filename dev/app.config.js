@@ -9,5 +9,4 @@ module.exports = {
   backgroundColor: expo.backgroundColor,
   platforms: [...expo.platforms, 'web'],
   icon: '../assets/icon.png',
-  web: { favicon: '../assets/icon.png' },
 };

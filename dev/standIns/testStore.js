@@ -4,6 +4,7 @@ export const STORE_MODES = ['succeed', 'fail', 'cancel', 'delay', 'pending'];
 export const STORE_OWNERS = ['none', 'purchase', 'legacy', 'family'];
 
 const OWNER_KEY = 'testStoreOwner';
+const DELAY_MS = 4000;
 const TEST_PRICE = '$14.99';
 
 const createMemoryStorage = () => {
@@ -13,7 +14,7 @@ const createMemoryStorage = () => {
 
 /**
  * A stand-in for the Billing interface. Like a real store, it keeps the account's purchase in
- * `storage`, apart from the journal. `delayMs` is the latency in `delay` mode and the time until
+ * `storage`, apart from the journal. `waitForDelay` times each answer in `delay` mode and the
  * approval in `pending` mode.
  */
 export const createTestStore = ({
@@ -21,7 +22,7 @@ export const createTestStore = ({
   owner,
   storage = createMemoryStorage(),
   isOnline = () => true,
-  delayMs = 4000,
+  waitForDelay = () => new Promise((resolve) => setTimeout(resolve, DELAY_MS)),
 } = {}) => {
   const subscribers = new Set();
   let mode = initialMode;
@@ -34,7 +35,7 @@ export const createTestStore = ({
   const setOwner = (source) => storage.setItem(OWNER_KEY, source);
 
   const contactStore = async () => {
-    if (mode === 'delay') await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (mode === 'delay') await waitForDelay();
     if (mode === 'fail' || !isOnline())
       throw new Error(`Test store is unreachable (mode "${mode}")`);
   };
@@ -51,7 +52,7 @@ export const createTestStore = ({
     if (mode === 'cancel') return CANCELLED_ENTITLEMENT;
     if (entitlement.active) return entitlement;
     if (mode === 'pending') {
-      setTimeout(approvePurchase, delayMs);
+      waitForDelay().then(approvePurchase);
       return PENDING_ENTITLEMENT;
     }
     setOwner('purchase');

@@ -22,6 +22,7 @@ const ChoiceButton = ({
   shape = 'cell',
   isSelected = false,
   isDimmed = false,
+  style,
   ...touchableProps
 }) => {
   const restingTone = isDimmed ? 'quiet' : 'text';
@@ -32,7 +33,7 @@ const ChoiceButton = ({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.choice, styles[shape], isSelected && styles.selected]}
+      style={[styles.choice, styles[shape], isSelected && styles.selected, style]}
       {...touchableProps}
     >
       {icon && <AppIcon name={icon} tone={tone} size={sizes.smallIcon} />}
@@ -58,6 +59,7 @@ ChoiceButton.propTypes = {
   shape: PropTypes.oneOf(['cell', 'tallCell', 'gridCell', 'chip']),
   isSelected: PropTypes.bool,
   isDimmed: PropTypes.bool,
+  style: PropTypes.any,
 };
 
 export default ChoiceButton;

@@ -11,9 +11,18 @@ const LAYOUTS = {
   scroll: { style: [styles.row, styles.scrollingRow], shape: 'chip' },
 };
 
+const MAX_EQUAL_CELL_COUNT = 3;
+const MIN_CELL_CHARACTER_COUNT = 6;
+
+// In a crowded row, a long label gets a wider cell so that it still fits with enlarged text.
+const getWeightedCellStyle = ({ label }) => ({
+  flex: Math.max(label.length / MIN_CELL_CHARACTER_COUNT, 1),
+});
+
 /** A radio group. `children` are extra buttons placed after the options. */
 const ChoiceGroup = ({ label, options, value, onChange, layout = 'row', isDimmed, children }) => {
   const { style, shape } = LAYOUTS[layout];
+  const isCrowded = layout === 'row' && options.length > MAX_EQUAL_CELL_COUNT;
   const group = (
     <View role="radiogroup" aria-label={label} style={style}>
       {options.map((option) => (
@@ -24,6 +33,7 @@ const ChoiceGroup = ({ label, options, value, onChange, layout = 'row', isDimmed
           shape={shape}
           isSelected={option.value === value}
           isDimmed={isDimmed}
+          style={isCrowded && getWeightedCellStyle(option)}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -4,6 +4,7 @@ import { createMemoryReminders } from '../../dev/standIns/memoryReminders';
 import { createTestStore } from '../../dev/standIns/testStore';
 import { createMemoryFiles } from './memoryFiles';
 import { createSqlConnection } from './sqlConnection';
+import { createTestJournal } from './testJournal';
 
 const IDLE_TASK_COUNT = 5;
 
@@ -32,16 +33,33 @@ export const launchApp = async (overrides = {}) => {
   return services;
 };
 
+/** Launches the app on the entries of `journal` (see `createTestJournal`). */
+export const launchWithJournal = async (journal, overrides) => {
+  const { connection } = await createTestJournal(journal);
+  return launchApp({ connection, ...overrides });
+};
+
 /** Kills the app and launches it again on the same `services`. */
 export const relaunchApp = (services) => {
   screen.unmount();
   return launchApp(services);
 };
 
-const pressByRole = async (role, name) => {
-  fireEvent.press(await screen.findByRole(role, { name }));
+// Testing Library also matches `name` against child text, so an exact label takes precedence.
+const findControl = async (role, name) => {
+  const controls = await screen.findAllByRole(role, { name });
+  const labelledControls = controls.filter((control) => control.props.accessibilityLabel === name);
+  return labelledControls.length === 1 ? labelledControls[0] : screen.getByRole(role, { name });
+};
+
+const pressByRole = async (role, name, pressCount = 1) => {
+  const control = await findControl(role, name);
+  for (let index = 0; index < pressCount; index += 1) fireEvent.press(control);
   await waitForIdle();
 };
+
+/** Presses a button `pressCount` times without waiting for any write in between. */
+export const pressRapidly = (name, pressCount) => pressByRole('button', name, pressCount);
 
 export const pressButton = async (...names) => {
   for (const name of names) await pressByRole('button', name);
@@ -53,9 +71,15 @@ export const selectOption = async (...names) => {
 
 export const toggleCheckbox = (name) => pressByRole('checkbox', name);
 
+export const toggleSwitch = (name) => pressByRole('switch', name);
+
 export const openTab = (name) => pressByRole('tab', name);
 
 export const fillField = async (label, text) => {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await waitForIdle();
+};
+
+export const fillFields = async (textByLabel) => {
+  for (const [label, text] of Object.entries(textByLabel)) await fillField(label, text);
 };

@@ -15,7 +15,11 @@ const REAL_APIS = [
   'setTimeout',
 ];
 
-/** Sets `Date` to `localDateTime` (ISO, no zone), from where it keeps running. Timers stay real. */
-export const setClock = (localDateTime) => {
-  jest.useFakeTimers({ now: new Date(localDateTime), advanceTimers: 1, doNotFake: REAL_APIS });
+/** Sets `Date` to `localDateTime` (ISO, no zone). It runs on unless `isFrozen`; timers stay real. */
+export const setClock = (localDateTime, { isFrozen = false } = {}) => {
+  jest.useFakeTimers({
+    now: new Date(localDateTime),
+    advanceTimers: isFrozen ? false : 1,
+    doNotFake: REAL_APIS,
+  });
 };

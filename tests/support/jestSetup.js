@@ -1,15 +1,19 @@
-// Only third-party native modules are mocked here, each with the mock its package ships.
+// Only packages that need native views or modules are mocked, each with the mock that it ships.
 import { configure } from '@testing-library/react-native';
 import { configureGlobal } from 'fast-check';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaFrame: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+}));
 
 configure({ asyncUtilTimeout: 15_000 });
 configureGlobal({ seed: 20270108 });

@@ -1,4 +1,4 @@
-import { fillField, openTab, pressButton, selectOption } from './appDriver';
+import { fillField, fillFields, openTab, pressButton, selectOption } from './appDriver';
 
 export const startSession = async (typeLabel) => {
   await openTab('Practice');
@@ -10,7 +10,7 @@ export const startSession = async (typeLabel) => {
 /** Finishes the open session with `journal` (field label to text) and ends on its detail. */
 export const saveSession = async (journal = {}) => {
   await pressButton('Finish');
-  for (const [label, text] of Object.entries(journal)) await fillField(label, text);
+  await fillFields(journal);
   await pressButton('Save');
 };
 
@@ -22,7 +22,7 @@ export const recordSession = async (typeLabel, journal) => {
 };
 
 export const enterCarry = async (text) => {
-  await pressButton(/^Carry/);
+  await pressButton(/carry/i);
   await fillField(/^Carry in/, text);
   await pressButton('Save');
 };

@@ -53,3 +53,14 @@ export const failCommits = (connection) => {
 export const clearFailures = (connection) => {
   connection.shouldFail = () => false;
 };
+
+/** Fails the statement at `statementIndex` of the next transaction, counting BEGIN as 0. */
+export const failWriteStatement = (connection, statementIndex) => {
+  let currentIndex = -1;
+  connection.shouldFail = (source) => {
+    if (currentIndex >= 0 || source.startsWith('BEGIN')) currentIndex += 1;
+    const isTarget = currentIndex === statementIndex;
+    if (isTarget || source === 'COMMIT') clearFailures(connection);
+    return isTarget;
+  };
+};
