@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-const DATABASE_NAME = 'strikebook.db.js';
+const DATABASE_NAME = 'strikebook.db';
 
 export const openConnection = () => openDatabaseAsync(DATABASE_NAME);
