@@ -23,3 +23,6 @@ export const WEEKLY_MINUTES_RANGE = { min: 1, max: 5000 };
 export const MAX_HANDICAP_INDEX = 54;
 
 export const MAX_BACKUP_MEGABYTES = 150;
+export const MAX_IMPORT_MEGABYTES = 40;
+/** The most distinct clubs, or players, that an imported file may name. */
+export const MAX_IMPORT_NAME_COUNT = 200;

@@ -30,6 +30,7 @@ export const ROUTES = {
 
   SETTINGS: 'Settings',
   BACKUP: 'Backup',
+  IMPORT: 'Import',
   BAG: 'Bag',
   ABOUT: 'About',
 };

@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ROUTES } from '../constants/routes.constants';
 import GoalFormScreen from '../screens/Goals/GoalFormScreen';
 import GoalsScreen from '../screens/Goals/GoalsScreen';
+import ImportScreen from '../screens/Import/ImportScreen';
 import BallEditScreen from '../screens/Practice/BallEditScreen';
 import BallListScreen from '../screens/Practice/BallListScreen';
 import DrillScreen from '../screens/Practice/DrillScreen';
@@ -60,6 +61,7 @@ const RootStack = () => {
       <Stack.Screen name={ROUTES.EXPORT} component={ExportScreen} />
 
       <Stack.Screen name={ROUTES.BACKUP} component={BackupScreen} />
+      <Stack.Screen name={ROUTES.IMPORT} component={ImportScreen} />
     </Stack.Navigator>
   );
 };

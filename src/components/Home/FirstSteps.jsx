@@ -23,6 +23,12 @@ const STEPS = [
     label: 'Fill in your yardage book',
     description: 'See the gaps and overlaps in your bag.',
   },
+  {
+    route: ROUTES.IMPORT,
+    icon: 'file-import-outline',
+    label: 'Bring your history',
+    description: 'From a launch monitor or a spreadsheet of scores.',
+  },
 ];
 
 const FirstSteps = ({ onOpenRoute }) => (

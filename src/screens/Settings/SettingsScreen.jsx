@@ -57,6 +57,11 @@ const SettingsScreen = () => {
               onPress={() => navigation.navigate(ROUTES.BACKUP)}
             />
             <DetailRow
+              icon="file-import-outline"
+              label="Import from CSV"
+              onPress={() => navigation.navigate(ROUTES.IMPORT)}
+            />
+            <DetailRow
               icon="information-outline"
               label="About and privacy"
               onPress={() => navigation.navigate(ROUTES.ABOUT)}

@@ -1,0 +1,103 @@
+// A row is `{ rowNumbers, header, values, label, caption, skipReason }`:
+// - `rowNumbers` holds its 1-based position, as a list because an entry can span several rows;
+// - `header` is the nearest header above the row, and null for a title above the first one;
+// - `values` maps each of the header's fields to the row's cleaned cell;
+// - `label` is the first non-blank cell;
+// - `caption` is the whole text of a row that may be a title, and otherwise null;
+// - `skipReason` is set on a row that cannot be an entry.
+import { SHEET_LAYOUTS, SKIP_REASONS } from '../../constants/import.constants';
+import { FileError } from '../fileError.helper';
+import { cleanCell } from './cell.helper';
+import { matchHeader } from './header.helper';
+
+const MAX_CAPTION_CELL_COUNT = 4;
+const NUMBER_PATTERN = /^\s*-?\d+([.,]\d+)?\s*$/;
+const WORD_PATTERN = /^[^a-z\d]*[a-z]/i;
+const SUBHEADING_PATTERN = /^\W*(dist\w*\W*)?(dist\w*|yds?|yards?|yardas|m|met(er|re|ro)s?)\W*$/i;
+const SUMMARY_WORD_PATTERN = /\b(avg|averages?|mean|median|std?\W*dev|deviation)\b/i;
+// These must fill the cell, because a club can be named "Speed Max".
+const SUMMARY_CELL_PATTERN =
+  /^(avg|averages?|mean|median|(std?|standard)?\W*dev(iation)?|st?d|consistency|(grand |sub)?totals?|sum|count|min(imum)?|max(imum)?|yard(s|age)|handicap|hcp|si|stroke index|durchschnitt|promedio)\W*$/i;
+
+const isFilled = (cell) => cell.trim() !== '';
+
+const isSummaryRow = ({ club, clubType, shotNumber, hole, date, player, course }, label) =>
+  [club, clubType, shotNumber, hole, date].some(
+    (text) => text && (SUMMARY_WORD_PATTERN.test(text) || SUMMARY_CELL_PATTERN.test(text)),
+  ) ||
+  (label !== player && label !== course && SUMMARY_CELL_PATTERN.test(label));
+
+const findSkipReason = (cells, header, values, label) => {
+  if (isSummaryRow(values, label)) return SKIP_REASONS.SUMMARY;
+  // An unquoted comma inside a cell shifts every later cell into the wrong column.
+  const hasExtraNumber = cells.slice(header.labels.length).some((cell) => /^\s*\d+\s*$/.test(cell));
+  return hasExtraNumber ? SKIP_REASONS.EXTRA_CELLS : null;
+};
+
+const isCaption = (filledCells) =>
+  filledCells.length === 1 ||
+  (filledCells.length <= MAX_CAPTION_CELL_COUNT &&
+    !filledCells.some((cell) => NUMBER_PATTERN.test(cell)));
+
+const createRow = (cells, rowNumber, header) => {
+  const filledCells = cells.filter(isFilled);
+  const label = cleanCell(filledCells[0]);
+  const values = {};
+  for (const field in header?.columns) values[field] = cleanCell(cells[header.columns[field]]);
+  return {
+    rowNumbers: [rowNumber],
+    header,
+    values,
+    label,
+    caption: header === null || isCaption(filledCells) ? cleanCell(filledCells.join(' ')) : null,
+    skipReason: header && findSkipReason(cells, header, values, label),
+  };
+};
+
+const assertClosedQuotes = ({ data, errors }, previousRowCount) => {
+  // An error beyond `data` is in a row that the end of the chunk cut short.
+  const error = errors.find(({ type, row }) => type === 'Quotes' && row < data.length);
+  if (error)
+    throw new FileError(
+      `Row ${previousRowCount + error.row + 1} has a stray quotation mark. Remove it, then choose the file again.`,
+    );
+};
+
+/** Returns `rows` and `addResults`, which appends the data rows of one papaparse result to it. */
+export const createRowCollector = (mainHeader) => {
+  const rows = [];
+  let rowCount = 0;
+  let header = null;
+
+  // Launch monitors may give each block its own header, and may put the units on a second row.
+  const matchShotHeader = (cells) => {
+    const carryCell = cells[header?.columns.carry];
+    if (carryCell !== undefined && !WORD_PATTERN.test(carryCell)) return null;
+    const isSubheading = SUBHEADING_PATTERN.test(carryCell ?? '');
+    const labels = isSubheading
+      ? header.labels.map((label, index) => `${label} ${cells[index] ?? ''}`)
+      : cells;
+    const match = matchHeader(labels);
+    return match?.layout === SHEET_LAYOUTS.SHOTS ? match : null;
+  };
+
+  const matchMainHeader = (cells) =>
+    cells.join() === mainHeader.labels.join() ? mainHeader : null;
+
+  const matchRow = mainHeader.layout === SHEET_LAYOUTS.SHOTS ? matchShotHeader : matchMainHeader;
+
+  const addRow = (cells) => {
+    rowCount += 1;
+    if (!cells.some(isFilled)) return;
+    const match = matchRow(cells);
+    if (match) header = match;
+    else rows.push(createRow(cells, rowCount, header));
+  };
+
+  const addResults = (results) => {
+    assertClosedQuotes(results, rowCount);
+    results.data.forEach(addRow);
+  };
+
+  return { rows, addResults };
+};

@@ -1,0 +1,98 @@
+import { SHEET_LAYOUTS, SKIP_REASONS } from '../constants/import.constants';
+import { findUnit, memoizeParser } from './Import/cell.helper';
+import { parseClubName } from './Import/clubName.helper';
+import { findTitleDate } from './Import/dateCell.helper';
+import { createRowNote } from './Import/rowNote.helper';
+import { readSheet } from './Import/sheet.helper';
+import {
+  getShotDescription,
+  parseCarryCell,
+  parseShotDescription,
+  readShotOutcome,
+  readShotTime,
+} from './Import/shotCells.helper';
+import { convertFromYards, convertToYards } from './units.helper';
+
+const CLUB_PREFIX_PATTERN = /^club( name| type)?\b[: ]*/i;
+const METADATA_PATTERN = /[:=@]/;
+const EXPORT_DATE_PATTERN = /exported|export date|generated|printed|downloaded/i;
+const TITLE_UNIT_PATTERN = /(?:\bin |\bunits?\W+|\()(yds|yards|m|meters|metres)\b/i;
+
+const hasClubColumn = ({ columns }) => 'club' in columns || 'clubType' in columns;
+
+/** Returns what a title says about the shots below it: a `date`, a `unit` or a `clubRow`. */
+const readCaption = (row, previousRow) => {
+  const { caption, values } = row;
+  const unit = findUnit(caption.match(TITLE_UNIT_PATTERN)?.[1]);
+  const date = EXPORT_DATE_PATTERN.test(caption) ? null : findTitleDate(caption);
+  if (date || unit) return { ...(date && { date }), ...(unit && { unit }) };
+
+  const club = caption.replace(CLUB_PREFIX_PATTERN, '');
+  const isNextShotNumber = Number(values.shotNumber) === Number(previousRow?.values.shotNumber) + 1;
+  if (isNextShotNumber || METADATA_PATTERN.test(club)) return {};
+  return { clubRow: { row, club, isKnownClub: parseClubName(club) !== null } };
+};
+
+const getBlockClub = ({ clubRow }, header) =>
+  clubRow && (clubRow.isKnownClub || !hasClubColumn(header)) ? clubRow.club : '';
+
+const findSkipReason = (carry, club) => {
+  if (Number.isNaN(carry)) return SKIP_REASONS.UNREADABLE_CARRY;
+  if (carry === null || carry <= 0) return SKIP_REASONS.NO_CARRY;
+  return club === '' ? SKIP_REASONS.NO_CLUB : null;
+};
+
+/** Returns `{ unit, shots, skippedRows }`. Every carry is in `unit`, the first that `rows` name. */
+export const readLaunchRows = (rows) => {
+  const parseDescription = memoizeParser(parseShotDescription);
+  const block = { date: null, unit: null, clubRow: null };
+  const notesByRow = new Map();
+  const shots = [];
+  let unit = null;
+
+  rows.forEach((row, index) => {
+    const { header, values } = row;
+    const { carry, unit: cellUnit } = parseCarryCell(values.carry);
+    const isTitle = row.caption !== null && !row.skipReason && !(carry > 0);
+    if (isTitle) Object.assign(block, readCaption(row, rows[index - 1]));
+    if (header === null) return;
+
+    const ownClub = values.club || values.clubType;
+    const club = ownClub || getBlockClub(block, header);
+    const skipReason = row.skipReason ?? findSkipReason(carry, club);
+    if (skipReason) {
+      const example = skipReason === SKIP_REASONS.UNREADABLE_CARRY ? values.carry : '';
+      notesByRow.set(row, createRowNote(row, skipReason, example));
+      return;
+    }
+
+    // A lone club name was a heading if a shot takes its club from it, and otherwise a blank shot.
+    if (ownClub) block.clubRow = null;
+    else notesByRow.delete(block.clubRow.row);
+
+    const shotUnit = cellUnit ?? findUnit(values.unit) ?? header.unit ?? block.unit ?? unit;
+    unit ??= shotUnit;
+    shots.push({
+      club,
+      carry: shotUnit === unit ? carry : convertFromYards(convertToYards(carry, shotUnit), unit),
+      clubType: values.clubType ?? '',
+      player: values.player ?? '',
+      rowNumbers: row.rowNumbers,
+      ...readShotTime(values, 'date' in header.columns ? null : block.date),
+      ...readShotOutcome(values),
+      ...parseDescription(getShotDescription(values)),
+    });
+  });
+
+  return { unit, shots, skippedRows: [...notesByRow.values()] };
+};
+
+/**
+ * Reads a launch monitor's CSV `text`. Returns `{ unit, shots }`, where `unit` is 'yd', 'm' or
+ * null, and each shot has `club` as the file spells it and `carry` in the file's unit.
+ */
+export const readLaunchFile = (text) => {
+  const sheet = readSheet(text);
+  const { unit, shots } = readLaunchRows(sheet?.layout === SHEET_LAYOUTS.SHOTS ? sheet.rows : []);
+  return { unit, shots };
+};
