@@ -2,7 +2,6 @@
 // `alias` is the key under which the user's answer is remembered.
 import { SKIP_CLUB } from '../../constants/import.constants';
 import { MAX_CLUB_NAME_LENGTH } from '../../constants/limits.constants';
-import { sortBy } from '../collection.helper';
 import { joinParts } from '../format.helper';
 import { getCompactKey, memoizeParser } from './cell.helper';
 import { findClubKind, parseClubName } from './clubName.helper';
@@ -45,7 +44,7 @@ export const findClubByName = (clubs, name) =>
 const findBagClub = (clubs, { name, newClub }) =>
   findClubByName(clubs, name) ??
   findClubByName(clubs, newClub.name) ??
-  sortBy(clubs, (club) => Number(club.retired)).find(
+  clubs.find(
     (club) =>
       parseClubName(club.name)?.name === newClub.name ||
       (newClub.loft !== null && club.loft === newClub.loft),
@@ -58,10 +57,11 @@ export const findDefaultClubAnswer = (fileClub, { clubs, aliases }) => {
   if (rememberedClubId) return rememberedClubId;
   if (newClub.kind === 'putter') return SKIP_CLUB;
 
-  const bagClub = findBagClub(clubs, fileClub);
+  const activeClubs = clubs.filter((club) => !club.retired);
+  const bagClub = findBagClub(activeClubs, fileClub) ?? findBagClub(clubs, fileClub);
   if (bagClub) return bagClub.id;
   const mayBeBagWedge =
     newClub.loft !== null &&
-    clubs.some((club) => club.kind === 'wedge' && club.loft === null && !club.retired);
+    activeClubs.some((club) => club.kind === 'wedge' && club.loft === null);
   return isClearlyNamed && !mayBeBagWedge ? newClub.kind : null;
 };
