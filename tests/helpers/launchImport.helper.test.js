@@ -1,0 +1,118 @@
+import { readLaunchFile } from '../../src/helpers/launchImport.helper';
+import { joinLines, readFixture } from '../support/importFlows';
+
+const readCarries = (text) => readLaunchFile(text).shots.map(({ club, carry }) => [club, carry]);
+
+describe('columns', () => {
+  test('a club name is preferred to the club type wherever it is filled in', () => {
+    expect(readCarries(readFixture('shots-units-row.csv'))).toEqual([
+      ['7 Iron', 137.16],
+      ['7 Iron', 128.016],
+      ['Driving iron', 182.88],
+    ]);
+  });
+
+  test.each([
+    'Side Carry',
+    'Carry Deviation Distance',
+    'Carry Flat - Side',
+    'Target Carry',
+    'Club (mph)',
+  ])('the column "%s" is neither the club nor the carry', (label) => {
+    expect(readCarries(`${label},Club,Est. Carry\n9,7i,150`)).toEqual([['7i', 150]]);
+  });
+
+  test.each([
+    'Club,Carry Flat - Length',
+    'club_name,carry_distance',
+    'ClubType,CarryDistance',
+    'Schlägerart,Carry-Distanz',
+    'Tipo de palo,Dist. vuelo',
+  ])('the header "%s" is recognised', (header) => {
+    expect(readCarries(`${header}\n7i,150`)).toEqual([['7i', 150]]);
+  });
+
+  test.each(['', 'Club,Total\n7i,160', 'Date,Score\n2024-06-20,85'])('%j has no shots', (text) => {
+    expect(readLaunchFile(text)).toEqual({ unit: null, shots: [] });
+  });
+});
+
+describe('unit', () => {
+  test.each([
+    ['Club,Carry (yds)\n7i,150', 'yd'],
+    ['Club,carry_m\n7i,150', 'm'],
+    ['Club,Apex,Carry\n,[m],[Yards]\n7i,25,150', 'yd'],
+    ['Club,Carry\n7i,150 m', 'm'],
+    ['Club,Carry,Unit\n7i,150,yards', 'yd'],
+    ['Distances in metres\nClub,Carry\n7i,150', 'm'],
+    ['Club,Apex (m),Carry\n7i,25,150', null],
+  ])('%j is in %s', (text, unit) => {
+    expect(readLaunchFile(text)).toMatchObject({ unit, shots: [{ carry: 150 }] });
+  });
+
+  test('a block in another unit is converted to the first unit', () => {
+    const { shots } = readLaunchFile('Club,Carry (m)\n7i,140\nClub,Carry (yd)\n7i,100');
+
+    expect(shots[1].carry).toBeCloseTo(91.44);
+  });
+});
+
+describe('rows', () => {
+  test('each block is read by its own header, without its summaries and blank carries', () => {
+    expect(readCarries(readFixture('shots-repeated-headers.csv'))).toEqual([
+      ['pw', 110.5],
+      ['d', 230.5],
+    ]);
+  });
+
+  test('a club alone on a row names the shots below it', () => {
+    expect(readCarries(readFixture('shots-club-headings.csv'))).toEqual([
+      ['8 IRON', 140],
+      ['8 IRON', 144],
+      ['56', 85],
+    ]);
+  });
+
+  test('a club above a header names the shots of that block', () => {
+    const text = joinLines('9i,', ',Carry,Total', '1,130,135', 'Dr,', ',Carry,Total', '1,240,260');
+
+    expect(readCarries(text)).toEqual([
+      ['9i', 130],
+      ['Dr', 240],
+    ]);
+  });
+
+  test.each(['7i,Avg,149', '7i,Dev,4', '7i Average,,149', ',Deviation,4'])(
+    'the summary row "%s" is not a shot',
+    (row) => {
+      expect(readCarries(`Club,Shot,Carry\n7i,1,150\n${row}`)).toEqual([['7i', 150]]);
+    },
+  );
+
+  test('a shot graded "Average" is not a summary', () => {
+    expect(readCarries('Club,Carry,Contact\n7i,150,Average')).toEqual([['7i', 150]]);
+  });
+
+  test('a row shifted by an unquoted decimal comma is not misread', () => {
+    expect(readCarries('Club,Ball Speed,Carry\n7i,105,3,150')).toEqual([]);
+  });
+});
+
+describe('saved forms', () => {
+  const text = readFixture('shots-units-row.csv');
+
+  test.each([
+    ['semicolons and decimal commas', text.replaceAll(',', ';').replaceAll('.', ',')],
+    ['a title above semicolons', `Range, June\n\n${text.replaceAll(',', ';')}`],
+    ['tabs', text.replaceAll(',', '\t')],
+    ['a sep= line after a byte order mark', `\ufeffsep=,\r\n${text}`],
+    ['mixed line ends', text.replace('\n', '\r\n').replace('Draw\n', 'Draw\r')],
+    ['spaces around cells', text.replaceAll(',', ' , ')],
+    ['a space before a quoted cell', text.replaceAll(',128.5', ', "128,5"')],
+    ['non-breaking spaces', text.replaceAll(' ', '\u00a0')],
+    ['empty rows', text.replaceAll('\n', '\n,,,\n\n')],
+  ])('a file with %s gives the same carries', (_, variant) => {
+    expect(readLaunchFile(variant).unit).toBe('m');
+    expect(readCarries(variant)).toEqual(readCarries(text));
+  });
+});
