@@ -19,13 +19,17 @@ const selectPlayerEntries = (entries, player = ALL_PLAYERS) => {
   };
 };
 
+// Shots whose dates are all unreadable, such as weekdays alone, can still be dated by an answer.
+const isUndated = (source, dateText) =>
+  dateText === '' || (source.hasShots && !source.hasReadableDate);
+
 /** Returns `resolveDate(dateText)`, which gives either `{ playedOn }` or `{ skipReason }`. */
 const createDateResolver = (source, answers, today) => {
   const playedOnSchema = createPlayedOnSchema(today);
   const dateOrder = source.dateOrder ?? answers.dateOrder;
 
   return memoizeParser((dateText) => {
-    if (dateText === '')
+    if (isUndated(source, dateText))
       return answers.playedOn
         ? { playedOn: answers.playedOn }
         : { skipReason: SKIP_REASONS.NO_DATE };
@@ -52,7 +56,7 @@ const selectDatedEntries = (entries, resolveDate) => {
 /** Returns the plan. Its `changes` is null until every question about the whole file is answered. */
 export const planImport = async (sql, { source, answers, today }) => {
   const selected = selectPlayerEntries(source.entries, answers.player);
-  const undatedCount = countWhere(selected.entries, (entry) => entry.dateText === '');
+  const undatedCount = countWhere(selected.entries, (entry) => isUndated(source, entry.dateText));
   const needsDate = undatedCount > 0 && undatedCount === selected.entries.length;
   const openQuestionCount =
     countWhere(source.questions, ({ name }) => answers[name] === undefined) +

@@ -17,7 +17,7 @@ const DateQuestion = ({ subject, playedOn, onAnswer }) => {
       <DetailRow
         icon="calendar-blank-outline"
         label={playedOn ? formatDay(playedOn) : 'Enter the date'}
-        description={`The file has no date for ${subject}.`}
+        description={`The file has no readable date for ${subject}.`}
         onPress={dialog.open}
       />
       {dialog.isOpen && (

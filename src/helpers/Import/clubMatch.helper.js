@@ -22,7 +22,7 @@ const createFileClub = (name, type) => {
     name,
     isClearlyNamed: parsedClub !== null,
     newClub: parsedClub ?? {
-      name: name.slice(0, MAX_CLUB_NAME_LENGTH).trim(),
+      name: name.normalize().slice(0, MAX_CLUB_NAME_LENGTH).trim(),
       kind: findClubKind(name) ?? findClubKind(type),
       loft: null,
     },

@@ -44,13 +44,17 @@ export const analyzeDates = (entries) => {
     text,
     parseDayReadings(text),
   ]);
-  const readingsByText = new Map(pairs);
   const needsDayFirst = pairs.some(([, { dayFirst, monthFirst }]) => dayFirst && !monthFirst);
   const needsMonthFirst = pairs.some(([, { dayFirst, monthFirst }]) => monthFirst && !dayFirst);
   const ambiguousPair = pairs.find(
     ([, { dayFirst, monthFirst }]) => dayFirst && monthFirst && dayFirst !== monthFirst,
   );
-  if (ambiguousPair && needsDayFirst === needsMonthFirst)
-    return { readingsByText, dateOrder: null, question: createDateOrderQuestion(...ambiguousPair) };
-  return { readingsByText, dateOrder: needsDayFirst ? 'dayFirst' : 'monthFirst', question: null };
+  const isOrderOpen = ambiguousPair !== undefined && needsDayFirst === needsMonthFirst;
+  const settledOrder = needsDayFirst ? 'dayFirst' : 'monthFirst';
+  return {
+    readingsByText: new Map(pairs),
+    hasReadableDate: pairs.some(([, { dayFirst, monthFirst }]) => dayFirst || monthFirst),
+    dateOrder: isOrderOpen ? null : settledOrder,
+    question: isOrderOpen ? createDateOrderQuestion(...ambiguousPair) : null,
+  };
 };

@@ -65,8 +65,11 @@ describe('questions', () => {
     expect(selectShots(services)[0].carryYd).toBeCloseTo(150);
   });
 
-  test('a file with no date takes the one that is entered', async () => {
-    const services = await previewFile('Club,Carry (yd)\n7i,150');
+  test.each([
+    ['no date', 'Club,Carry (yd)\n7i,150'],
+    ['no readable date', 'Day,Club,Carry (yd)\nMonday,7i,150'],
+  ])('a file with %s takes the one that is entered', async (_, content) => {
+    const services = await previewFile(content);
     await pressButton(/^Enter the date/);
     await fillField('Date', '5 May 2024');
     await pressButton('Save');
