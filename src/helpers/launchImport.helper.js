@@ -14,6 +14,7 @@ import {
 import { convertFromYards, convertToYards } from './units.helper';
 
 const CLUB_PREFIX_PATTERN = /^club( name| type)?\b[: ]*/i;
+const EDGE_SEPARATOR_PATTERN = /^[ ,–-]{1,3}|[ ,–-]{1,3}$/g;
 const METADATA_PATTERN = /[:=@]/;
 const EXPORT_DATE_PATTERN = /exported|export date|generated|printed|downloaded/i;
 const TITLE_UNIT_PATTERN = /(?:\bin |\bunits?\W+|\()(yds|yards|m|meters|metres)\b/i;
@@ -25,16 +26,24 @@ const readCaption = (row, previousRow) => {
   const { caption, values } = row;
   const unit = findUnit(caption.match(TITLE_UNIT_PATTERN)?.[1]);
   const date = EXPORT_DATE_PATTERN.test(caption) ? null : findTitleDate(caption);
-  if (date || unit) return { ...(date && { date }), ...(unit && { unit }) };
 
-  const club = caption.replace(CLUB_PREFIX_PATTERN, '');
+  const club = caption
+    .replace(CLUB_PREFIX_PATTERN, '')
+    .replace(date?.dateText ?? '', '')
+    .replace(EDGE_SEPARATOR_PATTERN, '');
+  const isKnownClub = parseClubName(club) !== null;
+  const isMetadata = Boolean(date || unit) || METADATA_PATTERN.test(club);
   const isNextShotNumber = Number(values.shotNumber) === Number(previousRow?.values.shotNumber) + 1;
-  if (isNextShotNumber || METADATA_PATTERN.test(club)) return {};
-  return { clubRow: { row, club, isKnownClub: parseClubName(club) !== null } };
+  const namesClub = !isNextShotNumber && (isKnownClub || !isMetadata);
+  return {
+    ...(date && { date }),
+    ...(unit && { unit }),
+    ...(namesClub && { clubRow: { row, club, isLoneClubName: isKnownClub && !isMetadata } }),
+  };
 };
 
 const getBlockClub = ({ clubRow }, header) =>
-  clubRow && (clubRow.isKnownClub || !hasClubColumn(header)) ? clubRow.club : '';
+  clubRow && (clubRow.isLoneClubName || !hasClubColumn(header)) ? clubRow.club : '';
 
 const findSkipReason = (carry, club) => {
   if (Number.isNaN(carry)) return SKIP_REASONS.UNREADABLE_CARRY;

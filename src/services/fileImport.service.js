@@ -18,7 +18,7 @@ const CONTROL_CHARACTER_PATTERN = /[\0-\x08]/;
 const ENCODING_MESSAGE =
   'This file is a workbook, or text that Strikebook can’t read. Open it in your spreadsheet, save it as CSV UTF-8 and choose that file.';
 const COLUMNS_MESSAGE =
-  'This file doesn’t have the columns Strikebook needs. Shots need Club and Carry. Rounds need Date and Score, or Hole and Score, or a column for each hole.';
+  'This file doesn’t have the columns Strikebook needs. Shots need Club and Carry, with a row for each shot. Rounds need Date and Score, or Hole and Score, or a column for each hole.';
 const EMPTY_MESSAGE = 'This file has no shots or rounds in it.';
 
 const decodeText = (bytes) => {

@@ -89,6 +89,14 @@ describe('rows', () => {
     },
   );
 
+  test('a row whose type is "Average" is not a shot', () => {
+    expect(readCarries('Club,Type,Carry\n7i,Shot,150\n7i,Average,149')).toEqual([['7i', 150]]);
+  });
+
+  test('a title can name the club beside the date', () => {
+    expect(readCarries('7 Iron - 20/06/2024\nShot,Carry\n1,150')).toEqual([['7 Iron', 150]]);
+  });
+
   test('a shot graded "Average" is not a summary', () => {
     expect(readCarries('Club,Carry,Contact\n7i,150,Average')).toEqual([['7i', 150]]);
   });

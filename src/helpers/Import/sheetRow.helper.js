@@ -19,16 +19,24 @@ const SUMMARY_WORD_PATTERN = /\b(avg|averages?|mean|median|std?\W*dev|deviation)
 const SUMMARY_CELL_PATTERN =
   /^(avg|averages?|mean|median|(std?|standard)?\W*dev(iation)?|st?d|consistency|(grand |sub)?totals?|sum|count|min(imum)?|max(imum)?|yard(s|age)|handicap|hcp|si|stroke index|durchschnitt|promedio)\W*$/i;
 
+// The fields in which a summary row may name itself, besides its first cell.
+const SUMMARY_FIELDS = {
+  [SHEET_LAYOUTS.SHOTS]: ['club', 'clubType', 'shotNumber', 'shotType', 'date'],
+  [SHEET_LAYOUTS.HOLES]: ['hole', 'date'],
+  [SHEET_LAYOUTS.ROUNDS]: ['date'],
+};
+
 const isFilled = (cell) => cell.trim() !== '';
 
-const isSummaryRow = ({ club, clubType, shotNumber, hole, date, player, course }, label) =>
-  [club, clubType, shotNumber, hole, date].some(
-    (text) => text && (SUMMARY_WORD_PATTERN.test(text) || SUMMARY_CELL_PATTERN.test(text)),
-  ) ||
-  (label !== player && label !== course && SUMMARY_CELL_PATTERN.test(label));
+const isSummaryText = (text = '') =>
+  SUMMARY_WORD_PATTERN.test(text) || SUMMARY_CELL_PATTERN.test(text);
+
+const isSummaryRow = ({ layout }, values, label) =>
+  SUMMARY_FIELDS[layout].some((field) => isSummaryText(values[field])) ||
+  (label !== values.player && label !== values.course && SUMMARY_CELL_PATTERN.test(label));
 
 const findSkipReason = (cells, header, values, label) => {
-  if (isSummaryRow(values, label)) return SKIP_REASONS.SUMMARY;
+  if (isSummaryRow(header, values, label)) return SKIP_REASONS.SUMMARY;
   // An unquoted comma inside a cell shifts every later cell into the wrong column.
   const hasExtraNumber = cells.slice(header.labels.length).some((cell) => /^\s*\d+\s*$/.test(cell));
   return hasExtraNumber ? SKIP_REASONS.EXTRA_CELLS : null;
