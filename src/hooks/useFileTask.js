@@ -35,7 +35,7 @@ const useFileTask = () => {
     isRunningRef.current = false;
   };
 
-  return { runTask, title, ratio, failure };
+  return { runTask, title, ratio, failure, clearFailure: () => setFailure(null) };
 };
 
 export default useFileTask;

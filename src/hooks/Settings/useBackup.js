@@ -54,6 +54,11 @@ const useBackup = () => {
       setIsRestored(true);
     });
 
+  const cancelRestore = () => {
+    task.clearFailure();
+    setPreview(null);
+  };
+
   return {
     task,
     preview,
@@ -61,7 +66,7 @@ const useBackup = () => {
     createBackup,
     pickBackup,
     confirmRestore,
-    cancelRestore: () => setPreview(null),
+    cancelRestore,
   };
 };
 

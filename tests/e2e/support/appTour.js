@@ -2,6 +2,8 @@ const { expect } = require('@playwright/test');
 
 const SETTLE_TIMEOUT_MS = 400;
 const LONG_COURSE_NAME = 'The Royal and Ancient Saltmarsh Links Championship Course II';
+const SHOT_CSV =
+  'Date,Club,Carry (yd)\n2024-06-20,7i,150\n2024-06-20,3 Iron,190\n2024-06-20,7i,999';
 const LONG_NOTE = 'Slow back, pause, and turn through the ball. '.repeat(112).slice(0, 5000);
 
 const tourPractice = async (app, inspect) => {
@@ -108,6 +110,19 @@ const tourSettings = async (app, inspect) => {
   await app.pressButton('Back');
 };
 
+const tourImport = async (app, inspect) => {
+  await app.pressButton('Import from CSV');
+  await inspect('Import');
+  await app.pickFile('Choose a file', {
+    name: 'range.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(SHOT_CSV),
+  });
+  await inspect('Import preview');
+  await app.pressButton('Import 2 shots');
+  await inspect('Import result');
+};
+
 /** Visits every screen of the `season` sample and calls `inspectScreen(name)` once each settles. */
 const tourApp = async (app, inspectScreen) => {
   const inspect = async (name) => {
@@ -115,7 +130,15 @@ const tourApp = async (app, inspectScreen) => {
     await expect(app.getControl('progressbar', 'Loading')).toBeHidden();
     await inspectScreen(name);
   };
-  for (const tourArea of [tourPractice, tourRounds, tourStats, tourYardage, tourHome, tourSettings])
+  for (const tourArea of [
+    tourPractice,
+    tourRounds,
+    tourStats,
+    tourYardage,
+    tourHome,
+    tourSettings,
+    tourImport,
+  ])
     await tourArea(app, inspect);
 };
 

@@ -10,11 +10,6 @@ import {
 } from '../../support/importFlows';
 import { clearFailures, failCommits } from '../../support/sqlConnection';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 test('the preview shows that a clearly named club will be added to the bag', async () => {
   await previewFile(createShotFile('3 Iron,200'));
 
