@@ -4,19 +4,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { openConnection } from '../src/database/connection';
 import { toneStyles } from '../src/styles/text.styles';
 
-// Only the columns that each screen's figures are made from.
+// The rows that each screen's figures are made from.
 const ROW_QUERIES = {
-  Stats: [
-    'SELECT sessionId, clubId, strike, shape, miss FROM shots',
-    'SELECT distanceFt, made FROM putts',
-    'SELECT id, type, playedOn, durationMin FROM sessions',
-    'SELECT * FROM rounds',
-    'SELECT * FROM holes',
-  ],
-  Yardage: [
-    'SELECT sessionId, clubId, swing, carryYd FROM shots WHERE carryYd IS NOT NULL',
-    'SELECT id, type FROM sessions',
-  ],
+  Stats: ['shots', 'putts', 'sessions', 'rounds', 'holes'].map((table) => `SELECT * FROM ${table}`),
+  Yardage: ['SELECT * FROM shots WHERE carryYd IS NOT NULL'],
 };
 
 /** The benchmark's reference points: a bare button that makes one insert, and plain row reads. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { styles } from '../styles/choice.styles';
@@ -15,9 +16,37 @@ const MAX_EQUAL_CELL_COUNT = 3;
 const MIN_CELL_CHARACTER_COUNT = 6;
 
 // In a crowded row, a long label gets a wider cell so that it still fits with enlarged text.
-const getWeightedCellStyle = ({ label }) => ({
+const getWeightedCellStyle = (label) => ({
   flex: Math.max(label.length / MIN_CELL_CHARACTER_COUNT, 1),
 });
+
+// Memoized, so that a change of selection renders two cells and not the whole group.
+const OptionButton = memo(function OptionButton({
+  value,
+  label,
+  accessibleName = label,
+  isCrowded,
+  onChange,
+  ...buttonProps
+}) {
+  return (
+    <ChoiceButton
+      label={label}
+      aria-label={accessibleName}
+      style={isCrowded && getWeightedCellStyle(label)}
+      onPress={() => onChange(value)}
+      {...buttonProps}
+    />
+  );
+});
+
+OptionButton.propTypes = {
+  value: PropTypes.any,
+  label: PropTypes.string.isRequired,
+  accessibleName: PropTypes.string,
+  isCrowded: PropTypes.bool.isRequired,
+  onChange: PropTypes.func.isRequired,
+};
 
 /** A radio group. `children` are extra buttons placed after the options. */
 const ChoiceGroup = ({ label, options, value, onChange, layout = 'row', isDimmed, children }) => {
@@ -26,15 +55,14 @@ const ChoiceGroup = ({ label, options, value, onChange, layout = 'row', isDimmed
   const group = (
     <View role="radiogroup" aria-label={label} style={style}>
       {options.map((option) => (
-        <ChoiceButton
+        <OptionButton
           key={option.value}
-          label={option.label}
-          aria-label={option.accessibleName ?? option.label}
+          {...option}
           shape={shape}
+          isCrowded={isCrowded}
           isSelected={option.value === value}
           isDimmed={isDimmed}
-          style={isCrowded && getWeightedCellStyle(option)}
-          onPress={() => onChange(option.value)}
+          onChange={onChange}
         />
       ))}
       {children}
@@ -55,13 +83,7 @@ const ChoiceGroup = ({ label, options, value, onChange, layout = 'row', isDimmed
 
 ChoiceGroup.propTypes = {
   label: PropTypes.string.isRequired,
-  options: PropTypes.arrayOf(
-    PropTypes.shape({
-      value: PropTypes.any,
-      label: PropTypes.string.isRequired,
-      accessibleName: PropTypes.string,
-    }),
-  ).isRequired,
+  options: PropTypes.array.isRequired,
   value: PropTypes.any,
   onChange: PropTypes.func.isRequired,
   layout: PropTypes.oneOf(Object.keys(LAYOUTS)),

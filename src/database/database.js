@@ -8,6 +8,7 @@ import { runTransaction } from './transaction';
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA busy_timeout = 3000;
+  PRAGMA cache_size = -8000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
 `;

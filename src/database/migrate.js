@@ -1,8 +1,9 @@
 import { INITIAL_SCHEMA } from './migrations/001_initialSchema';
+import { SHOT_TOTALS_SCHEMA } from './migrations/001_shotTotals';
 import { runTransaction } from './transaction';
 
 // `PRAGMA user_version` is the number of entries applied. Released entries never change.
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA + SHOT_TOTALS_SCHEMA];
 
 export class NewerSchemaError extends Error {}
 

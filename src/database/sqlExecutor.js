@@ -1,3 +1,5 @@
+import { createStatementCache } from './statementCache';
+
 // SQLite stores booleans as 0 and 1. Result columns with these names are converted back.
 const BOOLEAN_COLUMNS = [
   'complete',
@@ -28,10 +30,12 @@ export const createPlaceholders = (values) => values.map(() => '?').join(', ');
  * output. Values are always bound.
  */
 export const createSqlExecutor = (connection) => {
-  const run = (source, params = []) => connection.runAsync(source, params);
+  const executeStatement = createStatementCache(connection);
+
+  const run = (source, params = []) => executeStatement(source, params, (result) => result);
 
   const getAll = async (source, params = []) =>
-    (await connection.getAllAsync(source, params)).map(decodeRow);
+    (await executeStatement(source, params, (result) => result.getAllAsync())).map(decodeRow);
 
   const getFirst = async (source, params) => (await getAll(source, params))[0] ?? null;
 

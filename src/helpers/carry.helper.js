@@ -59,19 +59,20 @@ const getQuantile = (values, fraction) => {
   return lowerValue + (rank % 1) * (values[Math.ceil(rank)] - lowerValue);
 };
 
-const getSortedCarries = (shots) =>
-  sortBy(
-    shots.map((shot) => shot.carryYd),
-    (carryYd) => carryYd,
+const getSortedCarries = (groups) =>
+  sortBy(groups, (group) => group.carryYd).flatMap(({ carryYd, carryCount }) =>
+    Array(carryCount).fill(carryYd),
   );
 
-/** Returns every figure of a club's page from its `shots` that have a carry. */
-export const analyzeCarries = (shots) => {
-  const fullSwings = shots.filter((shot) => getSwingCategory(shot) === 'full');
+/** Returns every figure of a club's page. Each of `groups` is `carryCount` identical shots. */
+export const analyzeCarries = (groups) => {
+  const fullSwings = groups.filter((group) => getSwingCategory(group) === 'full');
   const fullCarries = getSortedCarries(fullSwings);
   const wellStruckCarries = getSortedCarries(fullSwings.filter(isWellStruck));
   return {
-    ...averageCarries(shots.map((shot) => ({ ...shot, carryCount: 1, carrySumYd: shot.carryYd }))),
+    ...averageCarries(
+      groups.map((group) => ({ ...group, carrySumYd: group.carryYd * group.carryCount })),
+    ),
     wellStruck: {
       carryCount: wellStruckCarries.length,
       yards: getQuantile(wellStruckCarries, 0.5),

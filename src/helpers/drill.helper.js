@@ -43,6 +43,13 @@ const matchesRule = (ball, { when, maxCarryError }) => {
   return roundDecimal(Math.abs(ball.carryYd - ball.targetYd) / ball.targetYd, 6) <= maxCarryError;
 };
 
+/** Returns the ball columns that the drill's rules read. */
+export const getScoringColumns = (drill) => [
+  ...new Set(
+    drill.scoring.rules.flatMap(({ when }) => (when ? Object.keys(when) : ['carryYd', 'targetYd'])),
+  ),
+];
+
 const getBallCount = (ball) => ball.ballCount ?? 1;
 
 export const getMaxScore = (drill) => drill.steps.length * drill.scoring.rules[0].points;

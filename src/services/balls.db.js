@@ -55,7 +55,9 @@ export const insertBalls = async (sql, session, balls) => {
 // Resolved inside the transaction, so each of several quick taps gets its own step.
 const getDrillValues = async (sql, session) => {
   const drill = findDrill(session.drillId);
-  return drill ? getNextDrillBall(drill, await getBalls(sql, session), await getClubs(sql)) : {};
+  if (!drill) return {};
+  const clubs = isPuttingSession(session) ? [] : await getClubs(sql);
+  return getNextDrillBall(drill, await getBalls(sql, session), clubs);
 };
 
 export const insertBall = (database, session, values) =>

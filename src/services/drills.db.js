@@ -1,17 +1,13 @@
 import { groupBy } from '../helpers/collection.helper';
-import { findDrill, scoreDrill } from '../helpers/drill.helper';
-import { isPuttingSession } from '../helpers/session.helper';
+import { findDrill, getScoringColumns, scoreDrill } from '../helpers/drill.helper';
 import { getBallTable } from './balls.db.js';
-
-const PUTT_SCORING_COLUMNS = 'made, missSide';
-const SHOT_SCORING_COLUMNS = 'strike, onTarget, targetYd, carryYd';
 
 /** Returns every attempt at a drill that has a ball, oldest first, scored from its balls. */
 export const getDrillHistory = async (sql, drillId) => {
   const drill = findDrill(drillId);
   if (!drill) return [];
 
-  const columns = isPuttingSession(drill) ? PUTT_SCORING_COLUMNS : SHOT_SCORING_COLUMNS;
+  const columns = getScoringColumns(drill).join(', ');
   const groups = await sql.getAll(
     `SELECT sessionId, playedOn, complete, ${columns}, count(*) AS ballCount
      FROM sessions JOIN ${getBallTable(drill)} ON sessionId = sessions.id

@@ -39,12 +39,19 @@ export const getPuttGroups = (sql) =>
 
 /** `clubId` null means every club; `dayCount` null means all time. */
 export const getShotPattern = async (sql, { clubId, dayCount, today }) => {
-  const groups = await sql.getAll(
-    `SELECT strike, shape, miss, count(*) AS shotCount
-     FROM sessions JOIN shots ON sessionId = sessions.id
-     WHERE playedOn > ? AND (? IS NULL OR clubId = ?) GROUP BY strike, shape, miss`,
-    [dayCount === null ? '' : addDays(today, -dayCount), clubId, clubId],
-  );
+  const grouping = '(?1 IS NULL OR clubId = ?1) GROUP BY strike, shape, miss';
+  const groups =
+    dayCount === null
+      ? await sql.getAll(
+          `SELECT strike, shape, miss, sum(shotCount) AS shotCount
+           FROM shot_totals WHERE ${grouping}`,
+          [clubId],
+        )
+      : await sql.getAll(
+          `SELECT strike, shape, miss, count(*) AS shotCount FROM shots
+           WHERE sessionId IN (SELECT id FROM sessions WHERE playedOn > ?2) AND ${grouping}`,
+          [clubId, addDays(today, -dayCount)],
+        );
   return { pattern: summarizePattern(groups), clubs: await getClubs(sql) };
 };
 

@@ -8,6 +8,7 @@ const buildShot = (carryYd, overrides) => ({
   strike: 'solid',
   miss: null,
   carryYd,
+  carryCount: 1,
   ...overrides,
 });
 

@@ -21,10 +21,10 @@ export const createSqlConnection = async () => {
     return rows;
   };
 
-  const runStatement = (source, params) => {
-    sqlite.run(source, convertParams(params));
+  const executeStatement = (source, params) => {
+    const rows = selectRows(source, params);
     const [{ lastInsertRowId }] = selectRows('SELECT last_insert_rowid() AS lastInsertRowId');
-    return { lastInsertRowId, changes: sqlite.getRowsModified() };
+    return { lastInsertRowId, getAllAsync: async () => rows };
   };
 
   const createAsyncCall = (execute) => async (source, params) => {
@@ -37,7 +37,10 @@ export const createSqlConnection = async () => {
 
   const connection = {
     execAsync: createAsyncCall((source) => sqlite.exec(source)),
-    runAsync: createAsyncCall(runStatement),
+    prepareAsync: async (source) => ({
+      executeAsync: (params) => createAsyncCall(executeStatement)(source, params),
+      finalizeAsync: async () => {},
+    }),
     getAllAsync: createAsyncCall(selectRows),
     selectRows,
     shouldFail: () => false,

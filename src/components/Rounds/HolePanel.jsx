@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { PAR_RANGE } from '../../constants/limits.constants';
@@ -26,6 +27,21 @@ const HOLE_RESULTS = [
   { label: 'Sand save', getResult: isSandSave, yesTone: 'gold' },
 ];
 
+const ParButton = memo(function ParButton({ par, onTap }) {
+  return (
+    <SheetButton
+      shape="chip"
+      label={`Par ${par}`}
+      title="Par"
+      options={PAR_OPTIONS}
+      value={par}
+      onChange={(chosenPar) => onTap(`Par ${chosenPar}`, 'par', chosenPar)}
+    />
+  );
+});
+
+ParButton.propTypes = { par: PropTypes.number.isRequired, onTap: PropTypes.func.isRequired };
+
 /** The current hole's par and derived results, beside the round's running totals. */
 const HolePanel = ({ hole, holes, onTap }) => {
   const { scoredCount, strokes, toPar } = getRunningTotals(holes);
@@ -37,14 +53,7 @@ const HolePanel = ({ hole, holes, onTap }) => {
         <AppText variant="cardTitle" role="heading" aria-level={2} isControl>
           Hole {hole.number}
         </AppText>
-        <SheetButton
-          shape="chip"
-          label={`Par ${hole.par}`}
-          title="Par"
-          options={PAR_OPTIONS}
-          value={hole.par}
-          onChange={(par) => onTap(`Par ${par}`, 'par', par)}
-        />
+        <ParButton par={hole.par} onTap={onTap} />
         <View style={commonStyles.fill}>
           <AppText variant="figure" isControl style={commonStyles.rightText}>
             {scoredCount === 0 ? NO_VALUE : formatToPar(toPar)}

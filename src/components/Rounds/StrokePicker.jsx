@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { HOLE_SCORE_RANGE } from '../../constants/limits.constants';
@@ -27,7 +27,10 @@ const StrokePicker = ({ field, par, value, errorMessage, onTap }) => {
   const { label, range, getQuickRange } = FIELDS[field];
   const quickOptions = createNumberOptions(getQuickRange(par), label);
   const isUnusualValue = value !== null && !quickOptions.some((option) => option.value === value);
-  const handleChange = (count) => onTap(`${label} ${count ?? 'cleared'}`, field, count);
+  const handleChange = useCallback(
+    (count) => onTap(`${label} ${count ?? 'cleared'}`, field, count),
+    [onTap, label, field],
+  );
 
   return (
     <View style={commonStyles.tightStack}>

@@ -95,6 +95,8 @@ CREATE TABLE shots (
   CHECK (NOT (onTarget = 1 AND miss IN ('left', 'right', 'short', 'long')))
 ) STRICT;
 CREATE INDEX shots_by_session ON shots (sessionId, clubId);
+CREATE INDEX shots_by_carry ON shots (clubId, carryYd, swing, strike, miss, sessionId)
+  WHERE carryYd IS NOT NULL;
 
 CREATE TABLE putts (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -107,6 +109,7 @@ CREATE TABLE putts (
   CHECK (made = 0 OR missSide IS NULL)
 ) STRICT;
 CREATE INDEX putts_by_session ON putts (sessionId);
+CREATE INDEX putts_by_distance ON putts (distanceFt, made);
 
 -- A round has either a totalScore or one row in holes for each of its holes.
 CREATE TABLE rounds (

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { ROUTES } from '../../constants/routes.constants';
 import { getUnscoredHoles } from '../../helpers/round.helper';
 import { getRound } from '../../services/roundQueries.db.js';
@@ -11,17 +12,21 @@ const useRoundFinish = (roundId) => {
   const database = useDatabase();
   const finishFlow = useFinishFlow();
   const blankHolesDialog = useDisclosure();
+  const openBlankHolesDialog = blankHolesDialog.open;
 
-  const finishRound = async (keptNine) => {
-    await completeRound(database, roundId, keptNine);
-    finishFlow(ROUTES.ROUND_SUMMARY, { roundId });
-  };
+  const finishRound = useCallback(
+    async (keptNine) => {
+      await completeRound(database, roundId, keptNine);
+      finishFlow(ROUTES.ROUND_SUMMARY, { roundId });
+    },
+    [database, roundId, finishFlow],
+  );
 
-  const requestFinish = async () => {
+  const requestFinish = useCallback(async () => {
     const { holes } = await database.read((sql) => getRound(sql, roundId));
-    if (getUnscoredHoles(holes).length > 0) blankHolesDialog.open();
+    if (getUnscoredHoles(holes).length > 0) openBlankHolesDialog();
     else await finishRound();
-  };
+  }, [database, roundId, finishRound, openBlankHolesDialog]);
 
   return { requestFinish, finishRound, blankHolesDialog };
 };

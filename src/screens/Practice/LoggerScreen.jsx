@@ -3,7 +3,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import PropTypes from 'prop-types';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import QueryScreen from '../../components/Layout/QueryScreen';
-import LinkButton from '../../components/LinkButton';
 import UnsavedWritesBanner from '../../components/UnsavedWritesBanner';
 import { getSessionName, isPuttingSession } from '../../helpers/session.helper';
 import useElapsedMinutes from '../../hooks/Practice/useElapsedMinutes';
@@ -21,7 +20,8 @@ const LoggerContent = ({ detail, updateData }) => {
     <FlowLayout
       title={getSessionName(detail.session)}
       subtitle={elapsedMinutes && `${elapsedMinutes} min`}
-      action={<LinkButton label="Finish" onPress={logger.finish} />}
+      actionLabel="Finish"
+      onAction={logger.finish}
     >
       <UnsavedWritesBanner queue={queue} />
       <BallLogger detail={detail} logger={logger} />

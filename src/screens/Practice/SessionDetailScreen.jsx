@@ -5,7 +5,6 @@ import DrillResult from '../../components/Drills/DrillResult';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import QueryScreen from '../../components/Layout/QueryScreen';
 import ScrollBody from '../../components/Layout/ScrollBody';
-import LinkButton from '../../components/LinkButton';
 import JournalSummary from '../../components/Practice/JournalSummary';
 import PuttResults from '../../components/Practice/PuttResults';
 import ShotResults from '../../components/Practice/ShotResults';
@@ -38,12 +37,8 @@ const SessionDetailScreen = () => {
             formatDay(session.playedOn),
             session.durationMin && `${session.durationMin} min`,
           ])}
-          action={
-            <LinkButton
-              label="Edit"
-              onPress={() => navigation.navigate(ROUTES.JOURNAL, { sessionId })}
-            />
-          }
+          actionLabel="Edit"
+          onAction={() => navigation.navigate(ROUTES.JOURNAL, { sessionId })}
         >
           <ScrollBody>
             {drill && <DrillResult detail={query.data} />}

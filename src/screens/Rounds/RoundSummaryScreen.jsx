@@ -4,7 +4,6 @@ import BottomBar from '../../components/Layout/BottomBar';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import QueryScreen from '../../components/Layout/QueryScreen';
 import ScrollBody from '../../components/Layout/ScrollBody';
-import LinkButton from '../../components/LinkButton';
 import BlankHolesDialog from '../../components/Rounds/BlankHolesDialog';
 import RoundCard from '../../components/Rounds/RoundCard';
 import RoundScorePanel from '../../components/Rounds/RoundScorePanel';
@@ -39,12 +38,8 @@ const RoundSummaryScreen = () => {
         <FlowLayout
           title={getCourseName(round)}
           subtitle={describeTees(round)}
-          action={
-            <LinkButton
-              label="Edit"
-              onPress={() => navigation.navigate(ROUTES.ROUND_SETUP, { roundId })}
-            />
-          }
+          actionLabel="Edit"
+          onAction={() => navigation.navigate(ROUTES.ROUND_SETUP, { roundId })}
         >
           <ScrollBody>
             <RoundScorePanel round={round} />

@@ -1,14 +1,11 @@
-import { useCallback } from 'react';
-import { View } from 'react-native';
+import { useCallback, useMemo } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import ActionButton from '../../components/ActionButton';
-import ChoiceButton from '../../components/ChoiceButton';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import LoggingBody from '../../components/Layout/LoggingBody';
 import QueryScreen from '../../components/Layout/QueryScreen';
-import LinkButton from '../../components/LinkButton';
 import BlankHolesDialog from '../../components/Rounds/BlankHolesDialog';
+import HoleActions from '../../components/Rounds/HoleActions';
 import HoleDetailControls from '../../components/Rounds/HoleDetailControls';
 import HolePanel from '../../components/Rounds/HolePanel';
 import HoleStrip from '../../components/Rounds/HoleStrip';
@@ -20,8 +17,6 @@ import { describeTees, getCourseName } from '../../helpers/roundText.helper';
 import useRoundFinish from '../../hooks/Rounds/useRoundFinish';
 import { useScorecardRound } from '../../hooks/Rounds/useRoundQueries';
 import useScorecard from '../../hooks/Rounds/useScorecard';
-import { styles as choiceStyles } from '../../styles/choice.styles';
-import { styles } from '../../styles/rounds.styles';
 
 const Scorecard = ({ round, updateData }) => {
   const navigation = useNavigation();
@@ -41,21 +36,24 @@ const Scorecard = ({ round, updateData }) => {
 
   const getErrorMessage = (field) => (rejection?.field === field ? rejection.message : undefined);
 
-  const getMainAction = () => {
-    if (hole !== round.holes.at(-1))
-      return { label: 'Next hole', onPress: () => actions.goToHole(hole.number + 1) };
-    if (isRoundComplete(round)) return { label: 'Done', onPress: handleShowCard };
+  const { enqueue } = queue;
+  const isComplete = isRoundComplete(round);
+  const nextNumber = hole === round.holes.at(-1) ? null : hole.number + 1;
+  const nextAction = useMemo(() => {
+    if (nextNumber) return { nextLabel: 'Next hole', onNext: () => actions.goToHole(nextNumber) };
+    if (isComplete) return { nextLabel: 'Done', onNext: handleShowCard };
     return {
-      label: 'Finish',
-      onPress: () => queue.enqueue({ label: 'Finish', key: 'finish', run: requestFinish }),
+      nextLabel: 'Finish',
+      onNext: () => enqueue({ label: 'Finish', key: 'finish', run: requestFinish }),
     };
-  };
+  }, [nextNumber, isComplete, actions, enqueue, handleShowCard, requestFinish]);
 
   return (
     <FlowLayout
       title={getCourseName(round)}
       subtitle={describeTees(round)}
-      action={<LinkButton label="Card" onPress={handleShowCard} />}
+      actionLabel="Card"
+      onAction={handleShowCard}
     >
       <UnsavedWritesBanner queue={queue} />
       <LoggingBody
@@ -84,22 +82,13 @@ const Scorecard = ({ round, updateData }) => {
           penaltiesError={getErrorMessage('penalties')}
           onTap={handleTap}
         />
-        <View style={choiceStyles.row}>
-          <ChoiceButton
-            role="button"
-            label="Undo"
-            icon="undo"
-            isDimmed={!round.canUndo}
-            onPress={actions.undo}
-          />
-          <ChoiceButton
-            role="checkbox"
-            label="Picked up"
-            isSelected={hole.pickedUp}
-            onPress={() => handleTap('Picked up', 'pickedUp')}
-          />
-          <ActionButton variant="primary" style={styles.nextButton} {...getMainAction()} />
-        </View>
+        <HoleActions
+          canUndo={round.canUndo}
+          isPickedUp={hole.pickedUp}
+          onUndo={actions.undo}
+          onTap={handleTap}
+          {...nextAction}
+        />
       </LoggingBody>
       {blankHolesDialog.isOpen && (
         <BlankHolesDialog

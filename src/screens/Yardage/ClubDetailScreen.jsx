@@ -4,7 +4,6 @@ import HeroFigure from '../../components/HeroFigure';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import QueryScreen from '../../components/Layout/QueryScreen';
 import ScrollBody from '../../components/Layout/ScrollBody';
-import LinkButton from '../../components/LinkButton';
 import Panel from '../../components/Panel';
 import RetryBanner from '../../components/RetryBanner';
 import CarryFigures from '../../components/Yardage/CarryFigures';
@@ -36,12 +35,8 @@ const ClubDetailScreen = () => {
         <FlowLayout
           title={club.name}
           subtitle={describeClubKind(club)}
-          action={
-            <LinkButton
-              label="Edit"
-              onPress={() => navigation.navigate(ROUTES.CLUB_FORM, { clubId })}
-            />
-          }
+          actionLabel="Edit"
+          onAction={() => navigation.navigate(ROUTES.CLUB_FORM, { clubId })}
         >
           <ScrollBody>
             <Panel isLead caption="In your yardage book">
