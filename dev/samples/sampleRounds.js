@@ -1,4 +1,4 @@
-export const SAMPLE_COURSES = [
+const SAMPLE_COURSES = [
   {
     course: 'Oak Hollow',
     tees: 'White',

@@ -43,8 +43,6 @@ const ChoiceButton = ({
         style={commonStyles.shrink}
         isControl
         numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.85}
       >
         {label}
       </AppText>

@@ -1,12 +1,13 @@
 import PropTypes from 'prop-types';
+import { nestedStyles } from '../styles/text.styles';
 import AppText from './AppText';
 
 /** The large number of a lead card, with a quiet `suffix`. */
 const HeroFigure = ({ value, suffix }) => (
-  <AppText variant="heroFigure" isControl aria-live="polite">
+  <AppText variant="heroFigure" isControl>
     {value}
     {Boolean(suffix) && (
-      <AppText tone="quiet" isControl>
+      <AppText tone="quiet" isControl style={nestedStyles.inHeroFigure}>
         {suffix}
       </AppText>
     )}

@@ -1,11 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
+import useHasLargeText from '../hooks/useHasLargeText';
 import { styles } from '../styles/surface.styles';
 import AppText from './AppText';
 
 /** Tiles of `{ label, value, basis? }`: three across, or two with enlarged text. */
 const StatGrid = ({ stats }) => {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.statGrid}>
@@ -15,7 +16,7 @@ const StatGrid = ({ stats }) => {
           accessible
           role="group"
           aria-label={[label, value, basis].filter(Boolean).join(', ')}
-          style={[styles.statTile, fontScale > 1 && styles.wideStatTile]}
+          style={[styles.statTile, hasLargeText && styles.wideStatTile]}
         >
           <AppText variant="small" tone="quiet">
             {label}

@@ -6,7 +6,7 @@ import { getRatio } from './number.helper';
 
 export const hasFairway = (hole) => hole.par > 3;
 
-export const isFairwayHit = (hole) =>
+const isFairwayHit = (hole) =>
   hasFairway(hole) && hole.tee !== null ? hole.tee === 'fairway' : null;
 
 export const isGreenInRegulation = ({ score, putts, par, pickedUp }) => {
@@ -56,11 +56,11 @@ export const countTeeResults = (holes, tee) => countWhere(holes, (hole) => hole.
 export const createRateTile = (label, { count, holeCount, rate }) => ({
   label,
   value: formatPercent(rate),
-  basis: `${count} of ${holeCount}`,
+  basis: holeCount === 0 ? 'None yet' : `${count} of ${holeCount}`,
 });
 
 export const createPerRoundTile = (label, { count, holeCount, perRound }) => ({
   label,
   value: formatTenths(perRound),
-  basis: `a round, ${count} in ${formatCount(holeCount, 'hole')}`,
+  basis: holeCount === 0 ? 'None yet' : `a round, ${count} in ${formatCount(holeCount, 'hole')}`,
 });

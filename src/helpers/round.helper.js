@@ -43,7 +43,7 @@ export const findKeepableNine = (round) =>
     : undefined;
 
 /** Orders by day, then by order of entry. */
-export const compareRounds = (first, second) => {
+const compareRounds = (first, second) => {
   if (first.playedOn === second.playedOn) return first.id - second.id;
   return first.playedOn < second.playedOn ? -1 : 1;
 };

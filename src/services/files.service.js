@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 const OUTPUT_DIRECTORY_NAME = 'exports';
@@ -12,7 +12,15 @@ const getOutputFile = (fileName) => new File(Paths.cache, OUTPUT_DIRECTORY_NAME,
 const createFile = (fileName) =>
   getOutputFile(fileName).create({ intermediates: true, overwrite: true });
 
-const appendText = (fileName, text) => getOutputFile(fileName).write(text, { append: true });
+// On iOS a full disk makes File#write with `append` raise an uncatchable exception; a handle throws.
+const appendText = (fileName, text) => {
+  const handle = getOutputFile(fileName).open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+};
 
 /**
  * Opens the share sheet for one file. Resolves to false if the device cannot share. The sheet

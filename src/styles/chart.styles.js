@@ -4,7 +4,7 @@ import { radii, spacing } from '../theme';
 export const styles = StyleSheet.create({
   barLabel: { width: '24%' },
   barValue: { width: '16%', textAlign: 'right' },
-  wideBarValue: { width: '30%' },
+  wideBarValue: { width: '33%' },
   barAnnotation: { marginLeft: '24%', paddingLeft: spacing.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   donut: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },

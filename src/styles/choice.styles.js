@@ -17,6 +17,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   cell: { flex: 1 },
+  wideCell: { flex: 1.25 },
   tallCell: { flex: 1, minHeight: sizes.loggingButton },
   gridCell: {
     minWidth: '23%',

@@ -4,6 +4,7 @@ import { colors, spacing } from '../theme';
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  alignEnd: { marginLeft: 'auto' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   equalRow: { flexDirection: 'row', gap: spacing.sm },
   // Two items at opposite ends, wrapping when large text leaves no room for both.

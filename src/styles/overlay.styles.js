@@ -3,7 +3,6 @@ import { colors, radii, sizes, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: spacing.lg,
     borderRadius: radii.xl,
     borderWidth: 1,

@@ -10,3 +10,9 @@ export const toneStyles = StyleSheet.create({
   onGold: { color: colors.onGold },
   warning: { color: colors.warning },
 });
+
+// A phone gives a whole line one line height, so nested text must repeat its parent's.
+export const nestedStyles = StyleSheet.create({
+  inFigure: { lineHeight: typography.figure.lineHeight },
+  inHeroFigure: { lineHeight: typography.heroFigure.lineHeight },
+});

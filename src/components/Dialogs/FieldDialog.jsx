@@ -14,6 +14,8 @@ const FieldDialog = ({ title, schema, defaultText, onSave, onClose, ...fieldProp
     onClose();
   });
   const handleSubmit = () => form.handleSubmit(save.run)();
+  // On iOS, autoFocus ignores selectTextOnFocus, so typing would append to the old value.
+  const focusField = () => form.setFocus('value');
 
   return (
     <ActionDialog
@@ -26,8 +28,8 @@ const FieldDialog = ({ title, schema, defaultText, onSave, onClose, ...fieldProp
       <FormProvider {...form}>
         <TextField
           name="value"
-          autoFocus
           selectTextOnFocus
+          onLayout={focusField}
           onSubmitEditing={handleSubmit}
           {...fieldProps}
         />

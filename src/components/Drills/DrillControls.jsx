@@ -43,7 +43,7 @@ const DrillControls = ({ detail: { drill, balls, clubs, lastTapAt }, logger }) =
 
   return (
     <>
-      <View accessible aria-live="polite">
+      <View accessible>
         <AppText variant="caption" tone="quiet" isControl style={commonStyles.centerText}>
           {nextBall ? `Next: ball ${nextBall.drillStep + 1}` : drill.name}
         </AppText>

@@ -5,8 +5,8 @@ import AlertText from '../AlertText';
 import AppText from '../AppText';
 
 /** Puts `label` above a control and `errorMessage`, or else `hint`, below it. */
-const LabelledField = ({ label, hint, errorMessage, style, children }) => (
-  <View style={[commonStyles.tightStack, style]}>
+const LabelledField = ({ label, hint, errorMessage, children }) => (
+  <View style={commonStyles.tightStack}>
     <AppText variant="caption" tone="quiet" isControl>
       {label}
     </AppText>
@@ -24,7 +24,6 @@ LabelledField.propTypes = {
   label: PropTypes.string.isRequired,
   hint: PropTypes.string,
   errorMessage: PropTypes.string,
-  style: PropTypes.any,
   children: PropTypes.node.isRequired,
 };
 

@@ -3,14 +3,14 @@ import { useController } from 'react-hook-form';
 import InputBox from './InputBox';
 import LabelledField from './LabelledField';
 
-const TextField = ({ name, label, hint, style, ...inputProps }) => {
+const TextField = ({ name, label, hint, ...inputProps }) => {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ name });
 
   return (
-    <LabelledField label={label} hint={hint} errorMessage={error?.message} style={style}>
+    <LabelledField label={label} hint={hint} errorMessage={error?.message}>
       <InputBox
         ref={ref}
         aria-label={label}
@@ -27,7 +27,6 @@ TextField.propTypes = {
   name: PropTypes.string.isRequired,
   label: PropTypes.string.isRequired,
   hint: PropTypes.string,
-  style: PropTypes.any,
 };
 
 export default TextField;

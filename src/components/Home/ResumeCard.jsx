@@ -13,8 +13,8 @@ const ResumeCard = ({ entry: { kind, title, subtitle }, isPrimary, onResume, onD
 
   return (
     <Panel>
-      <View style={commonStyles.row}>
-        <View style={commonStyles.fill}>
+      <View style={commonStyles.splitRow}>
+        <View style={commonStyles.shrink}>
           <AppText variant="strong" isControl>
             {title}
           </AppText>
@@ -22,18 +22,20 @@ const ResumeCard = ({ entry: { kind, title, subtitle }, isPrimary, onResume, onD
             {subtitle}
           </AppText>
         </View>
-        <IconAction
-          icon="trash-can-outline"
-          label={`Discard ${kind}`}
-          tone="quiet"
-          onPress={discardDialog.open}
-        />
-        <ActionButton
-          label="Resume"
-          variant={isPrimary ? 'primary' : 'secondary'}
-          size="compact"
-          onPress={onResume}
-        />
+        <View style={[commonStyles.row, commonStyles.alignEnd]}>
+          <IconAction
+            icon="trash-can-outline"
+            label={`Discard ${kind}`}
+            tone="quiet"
+            onPress={discardDialog.open}
+          />
+          <ActionButton
+            label="Resume"
+            variant={isPrimary ? 'primary' : 'secondary'}
+            size="compact"
+            onPress={onResume}
+          />
+        </View>
       </View>
       {discardDialog.isOpen && (
         <ConfirmDialog

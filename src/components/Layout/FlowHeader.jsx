@@ -8,6 +8,8 @@ import AppText from '../AppText';
 import IconAction from '../IconAction';
 import LinkButton from '../LinkButton';
 
+const MAX_SHORT_TITLE_LENGTH = 26;
+
 /** Back, a centred title and an optional action. */
 const FlowHeader = ({ title, subtitle, actionLabel, onAction }) => {
   const navigation = useNavigation();
@@ -18,7 +20,12 @@ const FlowHeader = ({ title, subtitle, actionLabel, onAction }) => {
         <IconAction icon="chevron-left" label="Back" onPress={navigation.goBack} />
       </View>
       <View style={commonStyles.fill}>
-        <AppText variant="strong" role="heading" isControl style={commonStyles.centerText}>
+        <AppText
+          variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'small' : 'strong'}
+          role="heading"
+          isControl
+          style={commonStyles.centerText}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { PUTT_DISTANCE_SCALES } from '../../constants/practice.constants';
 import { convertToFeet, formatPuttDistance } from '../../helpers/units.helper';
+import useChangeAnnouncement from '../../hooks/useChangeAnnouncement';
 import { styles } from '../../styles/choice.styles';
 import { commonStyles } from '../../styles/common.styles';
 import ChoiceGroup from '../ChoiceGroup';
@@ -16,6 +17,8 @@ const PuttDistanceStepper = ({ distanceFt, unit, onStep, onSelect }) => {
     label: String(distance),
     accessibleName: `${distance} ${unit}`,
   }));
+  const distanceText = formatPuttDistance(distanceFt, unit);
+  useChangeAnnouncement(distanceText);
 
   return (
     <>
@@ -26,7 +29,7 @@ const PuttDistanceStepper = ({ distanceFt, unit, onStep, onSelect }) => {
           style={styles.stepperButton}
           onPress={() => onStep(-1)}
         />
-        <HeroFigure value={formatPuttDistance(distanceFt, unit)} />
+        <HeroFigure value={distanceText} />
         <IconAction
           icon="plus"
           label="Increase distance"

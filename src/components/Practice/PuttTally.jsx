@@ -3,6 +3,7 @@ import PropTypes from 'prop-types';
 import { formatPercent } from '../../helpers/format.helper';
 import { getRatio } from '../../helpers/number.helper';
 import { commonStyles } from '../../styles/common.styles';
+import { nestedStyles } from '../../styles/text.styles';
 import AppText from '../AppText';
 import HeroFigure from '../HeroFigure';
 import Panel from '../Panel';
@@ -18,11 +19,11 @@ const PuttTally = ({ caption, madeCount = 0, attemptCount = 0, tourRate }) => {
         <AppText tone="quiet" isControl style={commonStyles.fill}>
           {formatPercent(makeRate)}
         </AppText>
-        <AppText variant="small" tone="quiet" isControl>
-          Tour{' '}
-          <AppText variant="figure" isControl>
-            {formatPercent(tourRate)}
+        <AppText variant="figure" isControl>
+          <AppText variant="small" tone="quiet" isControl style={nestedStyles.inFigure}>
+            Tour{' '}
           </AppText>
+          {formatPercent(tourRate)}
         </AppText>
       </View>
       <ProgressMeter label="Putts holed" ratio={makeRate ?? 0} markerRatio={tourRate} />

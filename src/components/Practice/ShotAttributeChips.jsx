@@ -65,6 +65,7 @@ const ShotAttributeChips = ({
         <ChoiceButton
           role="checkbox"
           label="On target"
+          style={isFolded && styles.wideCell}
           isSelected={onTarget === true}
           isDimmed={isDimmed}
           onPress={() => toggleAttribute('On target', 'onTarget', true)}

@@ -32,7 +32,6 @@ const BlankHolesDialog = ({ round, onGoToHole, onFinish, onClose }) => {
         variant: 'primary',
         onPress: handleGoToHole,
       }}
-      hasFailed={false}
       onClose={onClose}
     >
       <AppText tone="quiet">

@@ -3,17 +3,15 @@ import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { TEE_CHOICE_LABELS } from '../../constants/rounds.constants';
 import { createOptions } from '../../helpers/collection.helper';
-import { NO_VALUE } from '../../helpers/format.helper';
 import { hasFairway } from '../../helpers/holeStats.helper';
 import { styles as choiceStyles } from '../../styles/choice.styles';
-import { commonStyles } from '../../styles/common.styles';
 import { styles } from '../../styles/rounds.styles';
 import AlertText from '../AlertText';
 import AppText from '../AppText';
 import ChoiceButton from '../ChoiceButton';
 import ChoiceGroup from '../ChoiceGroup';
 import LabelledField from '../Forms/LabelledField';
-import IconAction from '../IconAction';
+import PenaltyStepper from './PenaltyStepper';
 
 /** Tee shot, penalties and greenside bunker. */
 const HoleDetailControls = ({ par, tee, penalties, greensideBunker, penaltiesError, onTap }) => (
@@ -38,26 +36,7 @@ const HoleDetailControls = ({ par, tee, penalties, greensideBunker, penaltiesErr
     </LabelledField>
     {penaltiesError && <AlertText text={penaltiesError} variant="tiny" isControl />}
     <View style={choiceStyles.row}>
-      <View style={[choiceStyles.choice, styles.penaltyStepper]}>
-        <IconAction
-          icon="minus"
-          label="Remove a penalty"
-          onPress={() => onTap('Penalty removed', 'penalties', -1)}
-        />
-        <AppText
-          variant="small"
-          isControl
-          aria-live="polite"
-          style={[commonStyles.fill, commonStyles.centerText]}
-        >
-          Penalties {penalties ?? NO_VALUE}
-        </AppText>
-        <IconAction
-          icon="plus"
-          label="Add a penalty"
-          onPress={() => onTap('Penalty', 'penalties', 1)}
-        />
-      </View>
+      <PenaltyStepper penalties={penalties} onTap={onTap} />
       <ChoiceButton
         role="checkbox"
         shape="chip"

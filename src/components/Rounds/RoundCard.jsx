@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { NINES } from '../../constants/rounds.constants';
 import { sumBy } from '../../helpers/collection.helper';
 import { NO_VALUE } from '../../helpers/format.helper';
 import { getNineHoles } from '../../helpers/round.helper';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import { commonStyles } from '../../styles/common.styles';
 import { styles } from '../../styles/rounds.styles';
 import AppText from '../AppText';
@@ -66,7 +67,7 @@ TotalRow.propTypes = { label: PropTypes.string.isRequired, holes: PropTypes.arra
 
 /** The card, one column for each nine, so that every hole is a full-size target. */
 const RoundCard = ({ holes, onSelectHole }) => {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const playedNines = NINES.filter((nine) => getNineHoles(holes, nine).length > 0);
 
   return (
@@ -80,10 +81,7 @@ const RoundCard = ({ holes, onSelectHole }) => {
     >
       <View style={styles.nineColumns}>
         {playedNines.map((nine) => (
-          <View
-            key={nine.label}
-            style={[styles.nineColumn, fontScale > 1 && styles.wideNineColumn]}
-          >
+          <View key={nine.label} style={[styles.nineColumn, hasLargeText && styles.wideNineColumn]}>
             <View style={[styles.cardRow, styles.cardHeaderRow]}>
               {COLUMN_LABELS.map((label) => (
                 <CardCell key={label} variant="tiny">

@@ -44,9 +44,7 @@ const FreeStats = ({
       {fullRounds.length === 0 && (
         <Note text="Score 18 holes, or two nines, hole by hole to fill these in." />
       )}
-      {omissions.length > 0 && (
-        <Note text={`Left out where a stat needs more: ${formatList(omissions)}.`} />
-      )}
+      {omissions.length > 0 && <Note text={`Left out: ${formatList(omissions)}.`} />}
     </>
   );
 };

@@ -9,6 +9,7 @@ import {
 } from '../../helpers/course.helper';
 import { formatDay, getLaterDay } from '../../helpers/day.helper';
 import { formatFieldNumber } from '../../helpers/format.helper';
+import { isNine } from '../../helpers/round.helper';
 import { formatRating } from '../../helpers/roundText.helper';
 import { createRoundFormSchema } from '../../schemas/round.schema';
 import { startRound, updateRound } from '../../services/rounds.db.js';
@@ -36,11 +37,14 @@ const createCourseValues = ({ course, tees, rating, slope, holeCount, firstHole 
   firstHole,
 });
 
+const getParsByNumber = ({ holes, firstHole }) =>
+  Object.fromEntries(holes.map(({ par }, index) => [firstHole + index, par]));
+
 const createFormValues = (round) => ({
   ...createCourseValues(round),
   playedOn: formatDay(round.playedOn),
   totalScore: formatFieldNumber(round.totalScore),
-  editedPars: Object.fromEntries(round.holes.map(({ number, par }) => [number, par])),
+  editedPars: getParsByNumber(round),
 });
 
 /** The form for a new round, or for the details of `round`. */
@@ -86,6 +90,13 @@ const useRoundForm = ({ round, savedCourses }) => {
     setAppliedValues(null);
   };
 
+  // A stored nine takes its pars along with its scores when it moves to the other side.
+  const changeNine = (firstHole) => {
+    setValues({ firstHole });
+    if (isNine(initialRound))
+      setValues({ editedPars: getParsByNumber({ ...initialRound, firstHole }) });
+  };
+
   return {
     form,
     values,
@@ -95,6 +106,7 @@ const useRoundForm = ({ round, savedCourses }) => {
     setIsTotalOnly,
     applySavedCourse,
     changeCourseName,
+    changeNine,
     changeHoleCount: (holeCount) =>
       setValues({
         holeCount,

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import DateField from '../../components/Forms/DateField';
+import FieldRow from '../../components/Forms/FieldRow';
 import FormBody from '../../components/Forms/FormBody';
 import StarField from '../../components/Forms/StarField';
 import TextField from '../../components/Forms/TextField';
@@ -15,7 +16,6 @@ import useJournalForm from '../../hooks/Practice/useJournalForm';
 import { useLoggerDetail } from '../../hooks/Practice/useSessionQueries';
 import useCalendar from '../../hooks/useCalendar';
 import useFinishFlow from '../../hooks/useFinishFlow';
-import { commonStyles } from '../../styles/common.styles';
 import { styles } from '../../styles/layout.styles';
 
 const JournalForm = ({ detail }) => {
@@ -47,16 +47,15 @@ const JournalForm = ({ detail }) => {
             <StarField key={name} name={name} label={label} />
           ))}
         </View>
-        <View style={commonStyles.equalRow}>
-          <DateField name="playedOn" label="Date" latestDay={today} style={commonStyles.fill} />
+        <FieldRow>
+          <DateField name="playedOn" label="Date" latestDay={today} />
           <TextField
             name="durationMin"
             label="Duration (min)"
             inputMode="numeric"
             selectTextOnFocus
-            style={commonStyles.fill}
           />
-        </View>
+        </FieldRow>
         {Object.entries(JOURNAL_TEXT_LABELS).map(([name, label]) => (
           <TextField key={name} name={name} label={label} multiline />
         ))}

@@ -7,7 +7,9 @@ import LoggingBody from '../../components/Layout/LoggingBody';
 import LastBallRow from '../../components/Practice/LastBallRow';
 import TextPanel from '../../components/TextPanel';
 import { ROUTES } from '../../constants/routes.constants';
+import { formatCount } from '../../helpers/format.helper';
 import { getBallNoun } from '../../helpers/session.helper';
+import useChangeAnnouncement from '../../hooks/useChangeAnnouncement';
 
 /** The layout that both loggers share. A drill supplies its own `tally` and `controls`. */
 const LoggerBody = ({ detail, logger, hint, describeBall, tally, breakdown, controls }) => {
@@ -18,6 +20,7 @@ const LoggerBody = ({ detail, logger, hint, describeBall, tally, breakdown, cont
     () => navigation.navigate(ROUTES.BALL_LIST, { sessionId }),
     [navigation, sessionId],
   );
+  useChangeAnnouncement(formatCount(balls.length, getBallNoun(session)));
 
   const figures = (
     <>

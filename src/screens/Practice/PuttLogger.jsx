@@ -43,7 +43,6 @@ const PuttLogger = ({ detail, logger }) => {
       breakdown={hasOtherDistances && !isShortScreen && <PuttsByDistance summaries={summaries} />}
       controls={
         <>
-          {' '}
           <PuttDistanceStepper
             distanceFt={distanceFt}
             unit={puttUnit}

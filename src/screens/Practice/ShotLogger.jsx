@@ -23,7 +23,6 @@ const ShotLogger = ({ detail, logger }) => {
       tally={<ShotTally shots={detail.balls} />}
       controls={
         <>
-          {' '}
           <ShotAttributeChips
             shape={lastShot?.shape}
             miss={lastShot?.miss}

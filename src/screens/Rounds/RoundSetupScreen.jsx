@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import ChoiceField from '../../components/Forms/ChoiceField';
 import DateField from '../../components/Forms/DateField';
+import FieldRow from '../../components/Forms/FieldRow';
 import FormBody from '../../components/Forms/FormBody';
 import LabelledField from '../../components/Forms/LabelledField';
 import TextField from '../../components/Forms/TextField';
@@ -22,7 +22,6 @@ import { useRoundSetupData } from '../../hooks/Rounds/useRoundQueries';
 import useCalendar from '../../hooks/useCalendar';
 import useFinishFlow from '../../hooks/useFinishFlow';
 import { needsHalvedRating } from '../../schemas/round.schema';
-import { commonStyles } from '../../styles/common.styles';
 
 const HOLE_COUNT_OPTIONS = [HOLES_PER_ROUND, HOLES_PER_NINE].map((value) => ({
   value,
@@ -96,10 +95,10 @@ const RoundForm = ({ setupData }) => {
           autoCapitalize="words"
           onChangeText={roundForm.changeCourseName}
         />
-        <View style={commonStyles.equalRow}>
-          <DateField name="playedOn" label="Date" latestDay={today} style={commonStyles.fill} />
-          <TextField name="tees" label="Tees" autoCapitalize="words" style={commonStyles.fill} />
-        </View>
+        <FieldRow>
+          <DateField name="playedOn" label="Date" latestDay={today} />
+          <TextField name="tees" label="Tees" autoCapitalize="words" />
+        </FieldRow>
         <ChoiceField
           name="holeCount"
           label="Holes"
@@ -107,17 +106,17 @@ const RoundForm = ({ setupData }) => {
           onChange={roundForm.changeHoleCount}
         />
         {isNine(values) && (
-          <ChoiceField name="firstHole" label="Which nine" options={NINE_OPTIONS} />
-        )}
-        <View style={commonStyles.equalRow}>
-          <TextField
-            name="rating"
-            label="Course rating"
-            inputMode="decimal"
-            style={commonStyles.fill}
+          <ChoiceField
+            name="firstHole"
+            label="Which nine"
+            options={NINE_OPTIONS}
+            onChange={roundForm.changeNine}
           />
-          <TextField name="slope" label="Slope" inputMode="numeric" style={commonStyles.fill} />
-        </View>
+        )}
+        <FieldRow>
+          <TextField name="rating" label="Course rating" inputMode="decimal" />
+          <TextField name="slope" label="Slope" inputMode="numeric" />
+        </FieldRow>
         <RatingNote values={values} />
         {isNew && (
           <LabelledField label="Scoring">

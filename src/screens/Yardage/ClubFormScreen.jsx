@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import ChoiceField from '../../components/Forms/ChoiceField';
+import FieldRow from '../../components/Forms/FieldRow';
 import FormBody from '../../components/Forms/FormBody';
 import TextField from '../../components/Forms/TextField';
 import FlowLayout from '../../components/Layout/FlowLayout';
@@ -16,7 +16,6 @@ import useSchemaForm from '../../hooks/useSchemaForm';
 import useSettings from '../../hooks/useSettings';
 import { useClubActions, useClubList } from '../../hooks/Yardage/useClubs';
 import { createClubFormSchema } from '../../schemas/club.schema';
-import { commonStyles } from '../../styles/common.styles';
 
 const NEW_CLUB = { name: '', kind: 'iron', loft: null, carryYd: null, totalYd: null };
 
@@ -53,35 +52,20 @@ const ClubForm = ({ clubs }) => {
             text="That carry is past this club’s total. Update the total, then save."
           />
         )}
-        <View style={commonStyles.equalRow}>
-          <TextField name="name" label="Name" autoCorrect={false} style={commonStyles.fill} />
-          <TextField
-            name="loft"
-            label="Loft (degrees)"
-            inputMode="decimal"
-            style={commonStyles.fill}
-          />
-        </View>
+        <FieldRow>
+          <TextField name="name" label="Name" autoCorrect={false} />
+          <TextField name="loft" label="Loft (degrees)" inputMode="decimal" />
+        </FieldRow>
         <ChoiceField
           name="kind"
           label="Kind"
           layout="wrap"
           options={createOptions(CLUB_KIND_LABELS)}
         />
-        <View style={commonStyles.equalRow}>
-          <TextField
-            name="carryYd"
-            label={`Carry (${unit})`}
-            inputMode="decimal"
-            style={commonStyles.fill}
-          />
-          <TextField
-            name="totalYd"
-            label={`Total (${unit})`}
-            inputMode="decimal"
-            style={commonStyles.fill}
-          />
-        </View>
+        <FieldRow>
+          <TextField name="carryYd" label={`Carry (${unit})`} inputMode="decimal" />
+          <TextField name="totalYd" label={`Total (${unit})`} inputMode="decimal" />
+        </FieldRow>
         {clubId && !club.retired && (
           <>
             <SaveActionButton label="Retire club" icon="archive-outline" onPress={handleRetire} />

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import FieldRow from '../../components/Forms/FieldRow';
 import FormBody from '../../components/Forms/FormBody';
 import TextField from '../../components/Forms/TextField';
 import FlowLayout from '../../components/Layout/FlowLayout';
@@ -12,7 +12,6 @@ import useSchemaForm from '../../hooks/useSchemaForm';
 import useSettings from '../../hooks/useSettings';
 import { useClubActions, useClubList } from '../../hooks/Yardage/useClubs';
 import { createDistancesFormSchema } from '../../schemas/club.schema';
-import { commonStyles } from '../../styles/common.styles';
 
 const FIELD_LABELS = { carryYd: 'carry', totalYd: 'total' };
 
@@ -36,7 +35,7 @@ const DistancesForm = ({ clubs }) => {
         onSaved={() => navigation.goBack()}
       >
         {clubs.map((club, index) => (
-          <View key={club.id} style={commonStyles.equalRow}>
+          <FieldRow key={club.id}>
             {Object.entries(FIELD_LABELS).map(([field, label]) => (
               <TextField
                 key={field}
@@ -44,10 +43,9 @@ const DistancesForm = ({ clubs }) => {
                 label={`${club.name} ${label}`}
                 inputMode="decimal"
                 selectTextOnFocus
-                style={commonStyles.fill}
               />
             ))}
-          </View>
+          </FieldRow>
         ))}
       </FormBody>
     </FlowLayout>

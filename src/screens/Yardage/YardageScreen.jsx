@@ -25,7 +25,8 @@ const YardageScreen = () => {
       subtitle={`Distances in ${UNIT_NAMES[distanceUnit]}`}
       action={
         <ActionButton
-          label="Edit distances"
+          label="Edit"
+          aria-label="Edit distances"
           icon="pencil-outline"
           size="compact"
           onPress={() => navigation.navigate(ROUTES.DISTANCES_FORM)}
@@ -41,8 +42,7 @@ const YardageScreen = () => {
                   <GappingChart rows={gappingRows} unit={distanceUnit} />
                 ) : (
                   <AppText tone="quiet">
-                    Tap Edit distances and add your carries to see the gaps and overlaps in your
-                    bag.
+                    Tap Edit and add your carries to see the gaps and overlaps in your bag.
                   </AppText>
                 )}
               </Panel>

@@ -33,7 +33,7 @@ const findClippedText = () =>
       const isInScroller = element.closest('[role=radiogroup], [role=tablist]');
       const isOffScreen =
         !isInScroller && element.getBoundingClientRect().right > window.innerWidth;
-      return isOffScreen || element.scrollWidth > element.clientWidth + 1;
+      return isOffScreen || element.scrollWidth > element.clientWidth;
     })
     .map((element) => element.textContent);
 

@@ -102,13 +102,13 @@ describe('editing a round', () => {
     expect(screen.getByText(/would drop your scores on holes 10 to 18/)).toBeVisible();
   });
 
-  test('switching a nine to the back carries its scores', async () => {
+  test('switching a nine to the back carries its scores and pars', async () => {
     await launchWithJournal({
-      rounds: [{ holeCount: 9, getHole: (number) => ({ score: number + 2 }) }],
+      rounds: [{ holeCount: 9, getHole: (number) => ({ par: 3, score: number + 2 }) }],
     });
     await pressButton(/^Oak Hollow/, 'Edit');
     await selectOption('Back nine');
     await pressButton('Save');
-    expect(screen.getByLabelText('Hole 10, par 4, score 3, putts 2')).toBeVisible();
+    expect(screen.getByLabelText('Hole 10, par 3, score 3, putts 2')).toBeVisible();
   });
 });
