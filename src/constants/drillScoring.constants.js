@@ -26,7 +26,7 @@ export const HOLED_SCORING = {
 
 export const PACE_SCORING = {
   description:
-    'Three points if it drops. Two if it stops within a putter’s length: tap the side it missed on. Otherwise tap Short or Long, for none.',
+    'Three points if it drops. Two if it stops within a putter’s length: tap the side of the hole it is on. Otherwise tap Short or Long, for none.',
   outcomes: [
     ...['short', 'low'].map(createMissedPuttOutcome),
     PUTT_OUTCOMES[0],

@@ -27,7 +27,7 @@ export const DRILLS = [
     type: 'putting',
     instructions:
       'Pick a hole with some slope. Putt from above, right, below and left of it, then step back and go round again.',
-    steps: createPuttSteps([3, 4, 5, 6]).flatMap((step) => repeatSteps([step], 4)),
+    steps: createPuttSteps([3, 5, 6, 8]).flatMap((step) => repeatSteps([step], 4)),
     scoring: HOLED_SCORING,
   },
   {

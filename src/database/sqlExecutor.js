@@ -4,7 +4,6 @@ import { createStatementCache } from './statementCache';
 const BOOLEAN_COLUMNS = [
   'complete',
   'greensideBunker',
-  'journalOpen',
   'made',
   'onTarget',
   'pickedUp',

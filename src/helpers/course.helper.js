@@ -22,12 +22,19 @@ export const suggestCourses = (savedCourses, typedName) => {
     normalizeText(course).includes(normalizeText(typedName)),
   );
   const groups = groupBy(matches, (savedCourse) => normalizeText(describeSavedCourse(savedCourse)));
-  return [...groups.values()].slice(0, MAX_SUGGESTION_COUNT).map(([latest]) => latest);
+  return [...groups.values()]
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((group) => group.find(({ rating }) => rating !== null) ?? group[0]);
 };
+
+// A card of nothing but default pars has not had its pars set.
+const hasSetPars = (pars) => Object.values(pars).some((par) => par !== DEFAULT_PAR);
 
 /** Returns the latest known par of each hole of `courseName`, keyed by hole number. */
 export const findSavedPars = (savedCourses, courseName) => {
-  const matches = savedCourses.filter(({ course }) => isSameCourse(course, courseName));
+  const matches = savedCourses.filter(
+    ({ course, pars }) => isSameCourse(course, courseName) && hasSetPars(pars),
+  );
   return Object.assign({}, ...matches.toReversed().map(({ pars }) => pars));
 };
 

@@ -4,6 +4,8 @@ import { DRILLS } from '../constants/drills.constants';
 import { getSelectableClubs } from './club.helper';
 import { findById, sumBy } from './collection.helper';
 import { roundDecimal } from './number.helper';
+import { stepPuttDistance } from './putt.helper';
+import { convertFromYards, convertToYards } from './units.helper';
 
 export const findDrill = (drillId) => findById(DRILLS, drillId);
 
@@ -20,20 +22,25 @@ const findDrillClub = (clubs, clubName) => {
   );
 };
 
-/** Returns the column values of the first step that has no ball yet, or null after the last. */
-export const getNextDrillBall = (drill, balls, clubs) => {
+/**
+ * Returns the column values of the first step that has no ball yet, or null after the last.
+ * Distances are rounded to whole steps of `units`, so that they can be paced out in metres too.
+ */
+export const getNextDrillBall = (drill, balls, { clubs, units: { distanceUnit, puttUnit } }) => {
   const drillStep = drill.steps.findIndex(
     (_, index) => !balls.some((ball) => ball.drillStep === index),
   );
   if (drillStep === -1) return null;
 
-  const { clubName, ...values } = drill.steps[drillStep];
-  if (!clubName) return { ...values, drillStep };
+  const { distanceFt, clubName, swing = 'full', targetYd = null } = drill.steps[drillStep];
+  if (distanceFt) return { drillStep, distanceFt: stepPuttDistance(distanceFt, puttUnit, 0) };
   return {
-    swing: 'full',
-    ...values,
-    clubId: findDrillClub(clubs, clubName)?.id ?? null,
     drillStep,
+    swing,
+    clubId: findDrillClub(clubs, clubName)?.id ?? null,
+    targetYd:
+      targetYd &&
+      convertToYards(Math.round(convertFromYards(targetYd, distanceUnit)), distanceUnit),
   };
 };
 

@@ -3,7 +3,7 @@ import { MIN_ROUND_COUNT, STATS_WINDOW_SIZE } from '../constants/rounds.constant
 import { sortBy } from './collection.helper';
 import { summarizeHandicap } from './handicap.helper';
 import { computeHoleStats } from './holeStats.helper';
-import { clampNumber, getRatio, roundDecimal } from './number.helper';
+import { getRatio, roundDecimal } from './number.helper';
 import { getFullRoundHoles, pairNines } from './round.helper';
 
 const getPercent = ({ count, holeCount }) => getRatio(100 * count, holeCount);
@@ -58,11 +58,12 @@ export const getGoalState = (goal, wasReached, today) => {
   return goal.deadline !== null && goal.deadline < today ? 'missed' : 'active';
 };
 
-/** Returns how far `value` has come (0–1) from the worst possible value to the target. */
+/** Returns value ÷ target (0–1), or target ÷ value where lower is better. */
 export const getGoalProgress = (goal) => {
   if (goal.state === 'met' || isTargetReached(goal, goal.value)) return 1;
   if (goal.value === null) return 0;
-  const { range, isLowerBetter } = GOAL_METRICS[goal.metric];
-  const worstValue = isLowerBetter ? range.max : 0;
-  return clampNumber(getRatio(goal.value - worstValue, goal.target - worstValue) ?? 0, 0, 1);
+  if (!GOAL_METRICS[goal.metric].isLowerBetter) return goal.value / goal.target;
+  // The origin moves below a zero or plus-handicap target, which keeps the ratio positive.
+  const origin = Math.min(goal.target - 1, 0);
+  return (goal.target - origin) / (goal.value - origin);
 };

@@ -7,12 +7,21 @@ export const formatToPar = (toPar) => {
   return toPar > 0 ? `+${toPar}` : `−${-toPar}`;
 };
 
-/** Returns "hole 7", "holes 7 and 12", or "holes 10 to 18" for a longer unbroken run. */
+const splitIntoRuns = (numbers) => {
+  const runs = [];
+  for (const number of numbers) {
+    if (runs.at(-1)?.at(-1) === number - 1) runs.at(-1).push(number);
+    else runs.push([number]);
+  }
+  return runs;
+};
+
+/** Returns "hole 7", "holes 7 and 12" or "holes 2 and 10 to 18". */
 export const formatHoleNumbers = (holes) => {
-  const numbers = holes.map((hole) => hole.number);
-  const isLongRun = numbers.length > 3 && numbers.at(-1) - numbers[0] === numbers.length - 1;
-  if (isLongRun) return `holes ${numbers[0]} to ${numbers.at(-1)}`;
-  return `${numbers.length === 1 ? 'hole' : 'holes'} ${formatList(numbers)}`;
+  const parts = splitIntoRuns(holes.map((hole) => hole.number)).flatMap((run) =>
+    run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run,
+  );
+  return `${holes.length === 1 ? 'hole' : 'holes'} ${formatList(parts)}`;
 };
 
 export const getCourseName = (round) => round.course || 'Unnamed course';

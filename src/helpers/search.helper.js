@@ -1,4 +1,5 @@
 import { JOURNAL_TEXT_LABELS } from '../constants/practice.constants';
+import { abbreviateClubName } from './club.helper';
 import { normalizeText } from './text.helper';
 
 export const buildSearchText = (session) =>
@@ -8,12 +9,15 @@ export const buildSearchText = (session) =>
       .join(' '),
   );
 
-/** Splits `searchQuery` into terms, each with the ids of the `clubs` whose name contains it. */
+const matchesClub = (text, club) =>
+  normalizeText(club.name).includes(text) || normalizeText(abbreviateClubName(club)) === text;
+
+/** Splits `searchQuery` into terms, each with the ids of the `clubs` that it names. */
 export const parseSearchTerms = (searchQuery, clubs) =>
   normalizeText(searchQuery)
     .split(' ')
     .filter(Boolean)
     .map((text) => ({
       text,
-      clubIds: clubs.filter((club) => normalizeText(club.name).includes(text)).map(({ id }) => id),
+      clubIds: clubs.filter((club) => matchesClub(text, club)).map(({ id }) => id),
     }));

@@ -12,12 +12,14 @@ export const isPuttingSession = (session) => session.type === 'putting';
 export const getBallNoun = (session) => (isPuttingSession(session) ? 'putt' : 'shot');
 
 /**
- * Returns the minutes from `startedAt` to `now`, or to `lastTapAt` (null before the first ball)
- * once the idle timeout has passed. Returns null when that exceeds the session limit.
+ * Returns the minutes from the session's start to `finishedAt`. If `lastBall` is by then past the
+ * idle timeout, they end at that ball. Null if beyond the session limit.
  */
-export const getElapsedMinutes = ({ startedAt, lastTapAt, now }) => {
-  const isIdle = lastTapAt !== null && now - lastTapAt > IDLE_TIMEOUT_MS;
-  const minutes = Math.round(((isIdle ? lastTapAt : now) - startedAt) / MS_PER_MINUTE);
+export const getElapsedMinutes = ({ startedAt }, lastBall, finishedAt) => {
+  const isIdle = lastBall !== undefined && finishedAt - lastBall.createdAt > IDLE_TIMEOUT_MS;
+  const minutes = Math.round(
+    ((isIdle ? lastBall.createdAt : finishedAt) - startedAt) / MS_PER_MINUTE,
+  );
   return minutes > MAX_SESSION_MINUTES ? null : Math.max(minutes, 1);
 };
 

@@ -32,7 +32,7 @@ export const BACKUP_ROW_SCHEMAS = {
     startedAt: timestampSchema,
     drillId: z.enum(DRILLS.map(({ id }) => id)).nullable(),
     complete: z.boolean(),
-    journalOpen: z.boolean(),
+    journalOpenedAt: timestampSchema.nullable(),
     selectedSwing: shotSchema.shape.swing,
     selectedDistanceFt: puttSchema.shape.distanceFt.nullable(),
   }),

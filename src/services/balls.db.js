@@ -1,13 +1,13 @@
 // A "ball" is a row of putts in a putting session and a row of shots in any other.
-// Each write resolves to a change, `{ ballId, ball, lastTapAt }`, or to null if it changed nothing.
-// `ball` is null after a deletion, and `lastTapAt` is null when there is nothing left to undo.
+// Each write resolves to a change, `{ ballId, ball, canUndo }`, or to null if it changed nothing.
+// `ball` is null after a deletion.
 import { TABLES } from '../constants/tables.constants';
 import { hasChanges, splitIntoChunks } from '../helpers/collection.helper';
 import { findDrill, getNextDrillBall } from '../helpers/drill.helper';
 import { isPuttingSession } from '../helpers/session.helper';
 import { puttSchema, shotSchema } from '../schemas/ball.schema';
 import { getClubs } from './clubs.db.js';
-import { getLastUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
+import { hasUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
 
 const INSERT_BATCH_SIZE = 500;
 
@@ -21,16 +21,13 @@ export const getBalls = (sql, session) =>
     session.id,
   ]);
 
-export const getLastTapTime = async (sql, sessionId) =>
-  (await getLastUndoStep(sql, { sessionId }))?.createdAt ?? null;
-
 const recordChange = async (sql, session, { previousBall, ball }) => {
   const ballId = (ball ?? previousBall).id;
-  if (session.complete) return { ballId, ball, lastTapAt: null };
+  if (session.complete) return { ballId, ball, canUndo: false };
 
-  const step = { changedRowId: ballId, previousRow: previousBall, createdAt: Date.now() };
+  const step = { changedRowId: ballId, previousRow: previousBall };
   await pushUndoStep(sql, { sessionId: session.id }, step);
-  return { ballId, ball, lastTapAt: step.createdAt };
+  return { ballId, ball, canUndo: true };
 };
 
 const applyBallChanges = async (sql, session, previousBall, getChanges) => {
@@ -53,16 +50,17 @@ export const insertBalls = async (sql, session, balls) => {
 };
 
 // Resolved inside the transaction, so each of several quick taps gets its own step.
-const getDrillValues = async (sql, session) => {
+const getDrillValues = async (sql, session, units) => {
   const drill = findDrill(session.drillId);
   if (!drill) return {};
   const clubs = isPuttingSession(session) ? [] : await getClubs(sql);
-  return getNextDrillBall(drill, await getBalls(sql, session), clubs);
+  return getNextDrillBall(drill, await getBalls(sql, session), { clubs, units });
 };
 
-export const insertBall = (database, session, values) =>
+/** `units` (`{ distanceUnit, puttUnit }`) is needed only in a drill. */
+export const insertBall = (database, session, values, units) =>
   database.write([getBallTable(session)], async (sql) => {
-    const drillValues = await getDrillValues(sql, session);
+    const drillValues = await getDrillValues(sql, session, units);
     if (drillValues === null) return null;
 
     const ball = parseBall(session, { ...values, ...drillValues, sessionId: session.id });
@@ -104,6 +102,6 @@ export const undoBallChange = (database, session) =>
     return {
       ballId: reverted.rowId,
       ball: reverted.row,
-      lastTapAt: await getLastTapTime(sql, session.id),
+      canUndo: await hasUndoStep(sql, { sessionId: session.id }),
     };
   });

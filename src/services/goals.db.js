@@ -62,12 +62,13 @@ const evaluateGoals = async (sql, goals, today) => {
 export const getGoals = async (sql, today) =>
   evaluateGoals(sql, await sql.getAll('SELECT * FROM goals ORDER BY id'), today);
 
-export const getActiveGoals = async (sql, today) => {
+/** Returns the goals that are neither archived nor past their deadline: active or met. */
+export const getOpenGoals = async (sql, today) => {
   const openGoals = await sql.getAll(
     'SELECT * FROM goals WHERE archived = 0 AND (deadline IS NULL OR deadline >= ?) ORDER BY id',
     [today],
   );
-  return (await evaluateGoals(sql, openGoals, today)).filter(({ state }) => state === 'active');
+  return evaluateGoals(sql, openGoals, today);
 };
 
 export const getGoal = (sql, goalId) => sql.getRow(TABLES.GOALS, goalId);

@@ -1,5 +1,5 @@
 import { mergeEntries } from '../helpers/entry.helper';
-import { getActiveGoals } from './goals.db.js';
+import { getOpenGoals } from './goals.db.js';
 import { getIncompleteRounds, getLatestCompleteRounds } from './roundQueries.db.js';
 import { getIncompleteSessions, getLatestCompleteSessions } from './sessionList.db.js';
 import { getCurrentWeek } from './weeks.db.js';
@@ -11,7 +11,7 @@ export const getHomeSummary = async (sql, today) => {
   const recentRounds = await getLatestCompleteRounds(sql, RECENT_ENTRY_COUNT);
   return {
     week: await getCurrentWeek(sql, today),
-    goals: await getActiveGoals(sql, today),
+    goals: await getOpenGoals(sql, today),
     unfinishedEntries: mergeEntries(
       await getIncompleteSessions(sql),
       await getIncompleteRounds(sql),

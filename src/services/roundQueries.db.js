@@ -1,3 +1,4 @@
+import { DEFAULT_PAR } from '../constants/rounds.constants';
 import { groupBy } from '../helpers/collection.helper';
 
 export const NEWEST_ROUNDS_FIRST = 'ORDER BY playedOn DESC, id DESC';
@@ -29,7 +30,7 @@ export const getIncompleteRounds = (sql) =>
 
 /**
  * Returns the latest round of each named course, tees and layout, newest first, with `pars` keyed
- * by hole number. Total-only rounds form their own group, so they never hide known pars.
+ * by hole number. Rounds with no rating or no pars set are grouped apart, so they hide neither.
  */
 export const getSavedCourses = async (sql) => {
   const rows = await sql.getAll(`
@@ -37,7 +38,9 @@ export const getSavedCourses = async (sql) => {
       (SELECT json_group_object(number, par) FROM holes WHERE roundId = ranked.id) AS pars
     FROM (
       SELECT *, row_number() OVER (
-        PARTITION BY course, tees, holeCount, firstHole, totalScore IS NULL ${NEWEST_ROUNDS_FIRST}
+        PARTITION BY course, tees, holeCount, firstHole, rating IS NULL,
+          EXISTS (SELECT 1 FROM holes WHERE roundId = rounds.id AND par <> ${DEFAULT_PAR})
+        ${NEWEST_ROUNDS_FIRST}
       ) AS recency
       FROM rounds WHERE course <> ''
     ) AS ranked

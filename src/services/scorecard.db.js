@@ -3,14 +3,25 @@ import { hasChanges } from '../helpers/collection.helper';
 import { applyHoleTap, describeStrokeRange, hasValidStrokes } from '../helpers/holeEntry.helper';
 import { holeSchema } from '../schemas/round.schema';
 import { getRound } from './roundQueries.db.js';
-import { clearUndoSteps, getLastUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
-
-const hasUndoStep = async (sql, roundId) => (await getLastUndoStep(sql, { roundId })) !== null;
+import {
+  clearUndoSteps,
+  getLastUndoStep,
+  hasUndoStep,
+  pushUndoStep,
+  revertLastUndoStep,
+} from './undo.db.js';
 
 /** Returns the round with `canUndo`, or null if it does not exist. */
 export const getScorecard = async (sql, roundId) => {
   const round = await getRound(sql, roundId);
-  return round && { ...round, canUndo: await hasUndoStep(sql, roundId) };
+  return round && { ...round, canUndo: await hasUndoStep(sql, { roundId }) };
+};
+
+/** Returns the hole as it was before Picked up, if that was the latest tap, or else null. */
+const findHoleBeforePickUp = async (sql, hole) => {
+  const step = await getLastUndoStep(sql, { roundId: hole.roundId });
+  const earlierHole = step && JSON.parse(step.previousRow);
+  return hole.pickedUp && earlierHole?.id === hole.id && !earlierHole.pickedUp ? earlierHole : null;
 };
 
 /**
@@ -20,7 +31,9 @@ export const getScorecard = async (sql, roundId) => {
 export const recordHoleTap = (database, holeId, field, value) =>
   database.write([TABLES.HOLES], async (sql) => {
     const previousHole = await sql.getRow(TABLES.HOLES, holeId);
-    const hole = applyHoleTap(previousHole, field, value);
+    const restoredHole =
+      field === 'pickedUp' ? await findHoleBeforePickUp(sql, previousHole) : null;
+    const hole = restoredHole ?? applyHoleTap(previousHole, field, value);
     if (!hasValidStrokes(hole))
       return { rejection: { holeId, field, message: describeStrokeRange(previousHole, field) } };
     if (!hasChanges(previousHole, hole)) return {};
@@ -29,7 +42,7 @@ export const recordHoleTap = (database, holeId, field, value) =>
     await pushUndoStep(
       sql,
       { roundId: hole.roundId },
-      { changedRowId: holeId, previousRow: previousHole, createdAt: Date.now() },
+      { changedRowId: holeId, previousRow: previousHole },
     );
     return { hole };
   });
@@ -38,7 +51,7 @@ export const recordHoleTap = (database, holeId, field, value) =>
 export const undoHoleTap = (database, roundId) =>
   database.write([TABLES.HOLES], async (sql) => {
     const reverted = await revertLastUndoStep(sql, { roundId }, TABLES.HOLES);
-    return reverted && { hole: reverted.row, canUndo: await hasUndoStep(sql, roundId) };
+    return reverted && { hole: reverted.row, canUndo: await hasUndoStep(sql, { roundId }) };
   });
 
 export const clearScorecardUndo = (database, roundId) =>

@@ -3,11 +3,11 @@ import { getLocalDay } from '../helpers/day.helper';
 import { findDrill } from '../helpers/drill.helper';
 import { buildSearchText } from '../helpers/search.helper';
 import { journalSchema } from '../schemas/journal.schema';
-import { getBalls, getLastTapTime, insertBalls } from './balls.db.js';
+import { getBalls, insertBalls } from './balls.db.js';
 import { getClubs } from './clubs.db.js';
 import { getClubSelections } from './clubSelections.db.js';
 import { getDrillHistory } from './drills.db.js';
-import { clearUndoSteps } from './undo.db.js';
+import { clearUndoSteps, hasUndoStep } from './undo.db.js';
 
 const NEWEST_FIRST = 'ORDER BY playedOn DESC, startedAt DESC';
 
@@ -21,7 +21,7 @@ export const getSessionDetail = async (sql, sessionId) => {
     clubs: await getClubs(sql),
     drill: findDrill(session.drillId),
     drillHistory: await getDrillHistory(sql, session.drillId),
-    lastTapAt: await getLastTapTime(sql, sessionId),
+    canUndo: await hasUndoStep(sql, { sessionId }),
   };
 };
 
@@ -87,7 +87,7 @@ export const insertCompleteSession = async (
   return id;
 };
 
-/** `changes` may hold `journalOpen`, `selectedSwing` and `selectedDistanceFt`. */
+/** `changes` may hold `journalOpenedAt`, `selectedSwing` and `selectedDistanceFt`. */
 export const updateLoggerState = (database, sessionId, changes) =>
   database.write([TABLES.SESSIONS], (sql) => sql.updateRow(TABLES.SESSIONS, sessionId, changes));
 
@@ -106,7 +106,7 @@ export const updateJournal = (database, sessionId, changes) =>
 export const completeSession = (database, sessionId, journal) =>
   database.write([TABLES.SESSIONS], async (sql) => {
     await applyJournalChanges(sql, sessionId, journal);
-    await sql.updateRow(TABLES.SESSIONS, sessionId, { complete: true, journalOpen: false });
+    await sql.updateRow(TABLES.SESSIONS, sessionId, { complete: true, journalOpenedAt: null });
     await clearUndoSteps(sql, { sessionId });
   });
 

@@ -11,13 +11,14 @@ export const getLastUndoStep = (sql, owner) =>
     getOwnerParams(owner),
   );
 
+export const hasUndoStep = async (sql, owner) => (await getLastUndoStep(sql, owner)) !== null;
+
 /** Records the state of a row before a tap. `previousRow` is null when the tap inserted it. */
-export const pushUndoStep = (sql, owner, { changedRowId, previousRow, createdAt }) =>
+export const pushUndoStep = (sql, owner, { changedRowId, previousRow }) =>
   sql.insertRow(TABLES.UNDO_STEPS, {
     ...owner,
     changedRowId,
     previousRow: previousRow && JSON.stringify(previousRow),
-    createdAt,
   });
 
 /** Reverts the latest step in `table`. Returns `{ rowId, row }`, or null if there is no step. */

@@ -18,6 +18,7 @@ export const styles = StyleSheet.create({
   cardRow: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   cardHeaderRow: { minHeight: spacing.xl },
   cardCell: { flex: 1, alignItems: 'center', textAlign: 'center' },
+  scoreCell: { flex: 1.35, alignItems: 'center', textAlign: 'center' },
   mark: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -64,7 +64,7 @@ const WRITES = {
   },
   'finishing a session': {
     steps: [startStep('Wedges'), pressStep('Finish')],
-    result: 'sessions WHERE journalOpen',
+    result: 'sessions WHERE journalOpenedAt',
   },
   'journal text': {
     steps: [startStep('Wedges'), pressStep('Finish'), fillStep('Notes', 'Tempo')],

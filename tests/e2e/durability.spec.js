@@ -74,6 +74,15 @@ test('the second half of a double tap on Start logs no shot', async ({ app, page
   await expect(app.getText('1 shot')).toBeVisible();
 });
 
+test('the second half of a double tap in a sheet logs no shot', async ({ app, page }) => {
+  await page.goto('/');
+  await app.pressButton('New session', 'Start', 'All clubs');
+  await app.getControl('radio', 'LW').dblclick({ delay: 50 });
+  await app.pressButton('Poor');
+  await expect(app.getText('LW · Poor')).toBeVisible();
+  await expect(app.getText('1 shot')).toBeVisible();
+});
+
 test('a second tab gets a clear screen and leaves the journal as it was', async ({
   app,
   context,

@@ -87,3 +87,11 @@ test('a date can be picked from the calendar', async ({ app, page }) => {
   await page.getByTestId('react-native-paper-dates-day-2027-0-12').click();
   await expect(app.getControl('textbox', 'Date')).toHaveValue('12 Jan 2027');
 });
+
+test('a field dialog opens with its old value selected', async ({ app, page }) => {
+  await page.goto('/');
+  await app.pressButton('Settings', /^Weekly target/);
+  const field = app.getControl('textbox', 'Minutes a week');
+  await expect(field).toBeFocused();
+  await expect.poll(() => page.evaluate(() => String(window.getSelection()))).toBe('120');
+});

@@ -31,7 +31,9 @@ const tapArbitrary = oneof(
 const applyToModel = (versions, [holeIndex, [field, value]]) => {
   if (field === 'undo') return versions.length > 1 ? versions.slice(0, -1) : versions;
   const holes = versions.at(-1);
-  const hole = applyHoleTap(holes[holeIndex], field, value);
+  const earlierHole = versions.at(-2)?.[holeIndex];
+  const revertsPickUp = field === 'pickedUp' && holes[holeIndex].pickedUp && !earlierHole.pickedUp;
+  const hole = revertsPickUp ? earlierHole : applyHoleTap(holes[holeIndex], field, value);
   return hasValidStrokes(hole) && hasChanges(holes[holeIndex], hole)
     ? [...versions, holes.with(holeIndex, hole)]
     : versions;

@@ -6,7 +6,7 @@ import { createMemoryFiles } from './memoryFiles';
 import { createSqlConnection } from './sqlConnection';
 import { createTestJournal } from './testJournal';
 
-const IDLE_TASK_COUNT = 5;
+const IDLE_TASK_COUNT = 20;
 
 let activeConnection;
 

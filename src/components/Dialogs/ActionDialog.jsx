@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import useDoubleTapGuard from '../../hooks/useDoubleTapGuard';
 import { commonStyles } from '../../styles/common.styles';
 import { styles } from '../../styles/overlay.styles';
 import ActionButton from '../ActionButton';
@@ -22,10 +23,12 @@ const ActionDialog = ({
 }) => {
   // On iOS, Paper would resolve a percentage against the dialog's own height.
   const maxHeight = MAX_HEIGHT_RATIO * useSafeAreaFrame().height;
+  const blockSecondTap = useDoubleTapGuard();
 
   useEffect(() => {
     if (!hasInput) Keyboard.dismiss();
-  }, [hasInput]);
+    return blockSecondTap;
+  }, [hasInput, blockSecondTap]);
 
   return (
     <Portal>

@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import PropTypes from 'prop-types';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useDoubleTapGuard from '../../hooks/useDoubleTapGuard';
 import { styles } from '../../styles/overlay.styles';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
@@ -13,6 +15,8 @@ const SheetHandle = () => <View style={styles.sheetHandle} />;
 /** A bottom sheet sized to its content. Mount it only while it is open. */
 const PickerSheet = ({ title, onClose, children }) => {
   const insets = useSafeAreaInsets();
+  const blockSecondTap = useDoubleTapGuard();
+  useEffect(() => blockSecondTap, [blockSecondTap]);
 
   return (
     // Modal supplies Android's Back handling and confines screen-reader focus.

@@ -5,6 +5,7 @@ import { joinParts } from '../../helpers/format.helper';
 import { describeClubSwing, describeTarget } from '../../helpers/shot.helper';
 import { formatDistance, formatPuttDistance } from '../../helpers/units.helper';
 import useDisclosure from '../../hooks/useDisclosure';
+import useDoubleTapGuard from '../../hooks/useDoubleTapGuard';
 import useSettings from '../../hooks/useSettings';
 import { commonStyles } from '../../styles/common.styles';
 import ActionButton from '../ActionButton';
@@ -19,10 +20,16 @@ const describeNextBall = (ball, clubs, { distanceUnit, puttUnit }) =>
     : joinParts([describeClubSwing(ball, clubs) || 'Any club', describeTarget(ball, distanceUnit)]);
 
 /** Stands in for the logger's club and distance controls: the drill sets up each ball. */
-const DrillControls = ({ detail: { drill, balls, clubs, lastTapAt }, logger }) => {
+const DrillControls = ({ detail: { drill, balls, clubs, canUndo }, logger }) => {
   const settings = useSettings();
   const carryDialog = useDisclosure();
-  const nextBall = getNextDrillBall(drill, balls, clubs);
+  const nextBall = getNextDrillBall(drill, balls, { clubs, units: settings });
+  const blockSecondTap = useDoubleTapGuard();
+
+  const handleFinish = () => {
+    blockSecondTap();
+    logger.finish();
+  };
 
   const renderMainButtons = () => {
     if (nextBall === null)
@@ -31,7 +38,7 @@ const DrillControls = ({ detail: { drill, balls, clubs, lastTapAt }, logger }) =
           label="Write the journal"
           variant="primary"
           size="large"
-          onPress={logger.finish}
+          onPress={handleFinish}
         />
       );
     if (drill.scoring.outcomes)
@@ -51,7 +58,7 @@ const DrillControls = ({ detail: { drill, balls, clubs, lastTapAt }, logger }) =
           {nextBall ? describeNextBall(nextBall, clubs, settings) : 'Drill complete'}
         </AppText>
       </View>
-      <UndoRow canUndo={lastTapAt !== null} onUndo={logger.undo} />
+      <UndoRow canUndo={canUndo} onUndo={logger.undo} />
       {renderMainButtons()}
       {carryDialog.isOpen && (
         <CarryDialog

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { getMaxScore, scoreDrill } from '../../helpers/drill.helper';
+import AppText from '../AppText';
 import HeroFigure from '../HeroFigure';
 import Panel from '../Panel';
 import ProgressMeter from '../ProgressMeter';
@@ -15,6 +16,9 @@ const DrillTally = ({ detail }) => {
     <Panel isLead caption={`${ballCount} of ${drill.steps.length} balls`}>
       <HeroFigure value={score} suffix={` of ${getMaxScore(drill)} points`} />
       <ProgressMeter label="Balls played" ratio={ballCount / drill.steps.length} />
+      <AppText variant="small" tone="quiet">
+        {drill.scoring.description}
+      </AppText>
     </Panel>
   );
 };

@@ -4,6 +4,7 @@ import PropTypes from 'prop-types';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DoubleTapProvider from '../../providers/DoubleTapProvider';
 import { styles } from '../../styles/layout.styles';
 import RootErrorBoundary from '../RootErrorBoundary';
 
@@ -14,7 +15,9 @@ const AppFrame = ({ children }) => (
     <SafeAreaProvider>
       <KeyboardProvider>
         <View role="main" style={styles.column}>
-          <RootErrorBoundary>{children}</RootErrorBoundary>
+          <RootErrorBoundary>
+            <DoubleTapProvider>{children}</DoubleTapProvider>
+          </RootErrorBoundary>
         </View>
       </KeyboardProvider>
     </SafeAreaProvider>

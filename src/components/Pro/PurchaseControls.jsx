@@ -37,6 +37,9 @@ const PurchaseControls = ({ isPrimary = false }) => {
       <AppText variant="small" tone="gold">
         {price ? `One payment of ${price}` : 'One payment'}, never a subscription.
       </AppText>
+      {OUTCOME_MESSAGES[outcome]?.map((message) => (
+        <AlertText key={message} text={message} tone={outcome === 'pending' ? 'text' : 'warning'} />
+      ))}
       <View style={commonStyles.equalRow}>
         {Object.entries(REQUEST_LABELS).map(([request, label]) => (
           <ActionButton
@@ -51,9 +54,6 @@ const PurchaseControls = ({ isPrimary = false }) => {
           />
         ))}
       </View>
-      {OUTCOME_MESSAGES[outcome]?.map((message) => (
-        <AlertText key={message} text={message} tone={outcome === 'pending' ? 'text' : 'warning'} />
-      ))}
     </>
   );
 };

@@ -37,20 +37,21 @@ const BlankHolesDialog = ({ round, onGoToHole, onFinish, onClose }) => {
       <AppText tone="quiet">
         A round with blank holes is kept, but doesn’t count towards your handicap estimate.
       </AppText>
-      {keepableNine && (
-        <ActionButton
-          label={`Keep as ${keepableNine.label.toLowerCase()}`}
-          size="compact"
-          onPress={() => finish.run(keepableNine)}
-        />
-      )}
+      <ActionButton label="Finish anyway" size="compact" onPress={finish.run} />
       {droppedHoles.length > 0 && (
         <Note
           tone="warning"
           text={`Keeping the nine deletes your scores on ${formatHoleNumbers(droppedHoles)}.`}
         />
       )}
-      <ActionButton label="Finish anyway" size="compact" onPress={finish.run} />
+      {keepableNine && (
+        <ActionButton
+          label={`Keep as ${keepableNine.label.toLowerCase()}`}
+          variant={droppedHoles.length > 0 ? 'warning' : 'secondary'}
+          size="compact"
+          onPress={() => finish.run(keepableNine)}
+        />
+      )}
       {finish.hasFailed && <RetryBanner onRetry={finish.retry} />}
     </ActionDialog>
   );

@@ -12,7 +12,12 @@ import Panel from '../Panel';
 import Touchable from '../Touchable';
 import ScoreMark, { ScoreMarkKey } from './ScoreMark';
 
-const COLUMN_LABELS = ['Hole', 'Par', 'Score', 'Putts'];
+const COLUMN_STYLES = {
+  Hole: styles.cardCell,
+  Par: styles.cardCell,
+  Score: styles.scoreCell,
+  Putts: styles.cardCell,
+};
 
 const sumColumn = (holes, column) =>
   holes.some((hole) => hole[column] !== null) ? sumBy(holes, (hole) => hole[column]) : null;
@@ -32,7 +37,7 @@ const HoleRow = ({ hole, onPress }) => (
   >
     <CardCell tone="text">{hole.number}</CardCell>
     <CardCell>{hole.par}</CardCell>
-    <View style={styles.cardCell}>
+    <View style={styles.scoreCell}>
       <ScoreMark score={hole.score} par={hole.par} />
     </View>
     <CardCell>{hole.pickedUp ? 'PU' : (hole.putts ?? '·')}</CardCell>
@@ -55,7 +60,7 @@ const TotalRow = ({ label, holes }) => {
         {label}
       </CardCell>
       <CardCell>{par}</CardCell>
-      <CardCell variant="number" tone="gold">
+      <CardCell variant="number" tone="gold" style={styles.scoreCell}>
         {score ?? NO_VALUE}
       </CardCell>
       <CardCell>{putts ?? NO_VALUE}</CardCell>
@@ -83,8 +88,8 @@ const RoundCard = ({ holes, onSelectHole }) => {
         {playedNines.map((nine) => (
           <View key={nine.label} style={[styles.nineColumn, hasLargeText && styles.wideNineColumn]}>
             <View style={[styles.cardRow, styles.cardHeaderRow]}>
-              {COLUMN_LABELS.map((label) => (
-                <CardCell key={label} variant="tiny">
+              {Object.entries(COLUMN_STYLES).map(([label, style]) => (
+                <CardCell key={label} variant="tiny" style={style}>
                   {label}
                 </CardCell>
               ))}
@@ -93,7 +98,7 @@ const RoundCard = ({ holes, onSelectHole }) => {
               <HoleRow key={hole.number} hole={hole} onPress={() => onSelectHole(hole.number)} />
             ))}
             <TotalRow label={nine.totalLabel} holes={getNineHoles(holes, nine)} />
-            {nine === playedNines.at(-1) && <TotalRow label="Total" holes={holes} />}
+            {nine === playedNines[1] && <TotalRow label="Total" holes={holes} />}
           </View>
         ))}
       </View>

@@ -29,6 +29,7 @@ const describeDifferential = (round) => {
 
 const RoundScorePanel = ({ round }) => {
   const { scoredCount, toPar } = getRunningTotals(round.holes);
+  const progressText = scoredCount < round.holeCount ? ` through ${scoredCount}` : '';
 
   return (
     <Panel
@@ -41,7 +42,7 @@ const RoundScorePanel = ({ round }) => {
     >
       <HeroFigure
         value={getGrossScore(round) || NO_VALUE}
-        suffix={scoredCount > 0 ? `  ${formatToPar(toPar)} through ${scoredCount}` : ''}
+        suffix={scoredCount > 0 ? `  ${formatToPar(toPar)}${progressText}` : ''}
       />
       <AppText variant="small" tone="quiet">
         {describeDifferential(round)}

@@ -46,7 +46,7 @@ const CarryFigures = ({
           <FigureRow label="Well-struck median" figure={wellStruck} unit={unit} onAdopt={onAdopt} />
           <DetailRow
             label="Middle 80%"
-            description="Where 8 in 10 carry"
+            description="8 in 10 shots land here"
             value={
               band.lowYd === null
                 ? NO_VALUE
@@ -55,7 +55,7 @@ const CarryFigures = ({
           />
         </RowList>
         <Note
-          text={`Each needs ${MIN_CARRY_COUNT} logged carries. Well struck means pure or solid, and not fat, thin, topped or shanked. Use makes a figure this club’s carry.`}
+          text={`Each needs ${MIN_CARRY_COUNT} logged carries. Well struck means pure or solid, and not fat, thin, topped or shanked. Tap Use to make a figure this club’s carry.`}
         />
       </Panel>
       {loggedPartSwings.length > 0 && (

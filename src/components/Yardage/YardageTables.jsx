@@ -48,7 +48,7 @@ const YardageTables = ({ clubs, unit, onSelectClub }) => {
       <Panel caption="Clubs">
         <FigureTable nameLabel="Club" columns={CLUB_COLUMNS} rows={clubRows} />
         <Note
-          text={`Range is the mean of your logged full-swing carries, from ${MIN_CARRY_COUNT} shots on. Tap a club for more.`}
+          text={`Shots counts the full swings you logged a carry for. Range is their mean, from ${MIN_CARRY_COUNT} on. Tap a club for more.`}
         />
       </Panel>
       {wedges.length > 0 && (

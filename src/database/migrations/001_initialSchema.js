@@ -63,7 +63,7 @@ CREATE TABLE sessions (
   energy INTEGER CHECK (energy BETWEEN 1 AND 5),
   drillId TEXT,
   -- Logger state that Resume restores.
-  journalOpen INTEGER NOT NULL DEFAULT 0 CHECK (journalOpen IN (0, 1)),
+  journalOpenedAt INTEGER,
   selectedSwing TEXT NOT NULL DEFAULT 'full',
   selectedDistanceFt REAL,
   -- The four text fields below, normalized for search.
@@ -157,7 +157,6 @@ CREATE TABLE undo_steps (
   roundId INTEGER REFERENCES rounds ON DELETE CASCADE,
   changedRowId INTEGER NOT NULL,
   previousRow TEXT,
-  createdAt INTEGER NOT NULL,
   CHECK ((sessionId IS NULL) <> (roundId IS NULL))
 ) STRICT;
 

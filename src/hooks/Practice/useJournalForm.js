@@ -2,13 +2,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { JOURNAL_RATING_LABELS, JOURNAL_TEXT_LABELS } from '../../constants/practice.constants';
 import { formatDay, getLaterDay } from '../../helpers/day.helper';
 import { formatFieldNumber } from '../../helpers/format.helper';
+import { getElapsedMinutes } from '../../helpers/session.helper';
 import { createJournalFormSchema, journalSchema } from '../../schemas/journal.schema';
 import { completeSession, updateJournal } from '../../services/sessions.db.js';
 import useCalendar from '../useCalendar';
 import useDatabase from '../useDatabase';
 import useSchemaForm from '../useSchemaForm';
 import useWriteQueue from '../useWriteQueue';
-import useElapsedMinutes from './useElapsedMinutes';
 
 const FIELD_LABELS = {
   ...JOURNAL_RATING_LABELS,
@@ -22,7 +22,11 @@ const useJournalForm = (detail) => {
   const database = useDatabase();
   const { today } = useCalendar();
   const queue = useWriteQueue();
-  const elapsedMinutes = useElapsedMinutes(detail);
+  const elapsedMinutes = getElapsedMinutes(
+    detail.session,
+    detail.balls.at(-1),
+    detail.session.journalOpenedAt,
+  );
   const [initialSession] = useState(detail.session);
   const { id, complete, playedOn, durationMin } = initialSession;
 

@@ -7,6 +7,7 @@ import { saveClubSelection } from '../../services/clubSelections.db.js';
 import { playHaptic } from '../../services/haptics.service';
 import { updateLoggerState } from '../../services/sessions.db.js';
 import useDatabase from '../useDatabase';
+import useSettings from '../useSettings';
 import useWriteQueue from '../useWriteQueue';
 
 /**
@@ -18,6 +19,7 @@ const useLogger = ({ id, type, drillId }, updateData) => {
   const { enqueue } = queue;
   const database = useDatabase();
   const navigation = useNavigation();
+  const { distanceUnit, puttUnit } = useSettings();
 
   const logger = useMemo(() => {
     const session = { id, type, drillId, complete: false };
@@ -39,14 +41,16 @@ const useLogger = ({ id, type, drillId }, updateData) => {
       });
 
     const openJournal = async () => {
-      await updateLoggerState(database, id, { journalOpen: true });
+      await updateLoggerState(database, id, { journalOpenedAt: Date.now() });
       navigation.navigate(ROUTES.JOURNAL, { sessionId: id });
     };
 
     return {
       logBall: (label, values) => {
         const ball = { ...values, createdAt: Date.now() };
-        enqueueBallWrite(label, 'log', () => insertBall(database, session, ball));
+        enqueueBallWrite(label, 'log', () =>
+          insertBall(database, session, ball, { distanceUnit, puttUnit }),
+        );
       },
       changeLastBall: (label, getChanges) =>
         enqueueBallWrite(label, 'select', () => updateLastBall(database, session, getChanges)),
@@ -54,11 +58,11 @@ const useLogger = ({ id, type, drillId }, updateData) => {
       saveState,
       saveSelection: (selection) =>
         enqueue({ label: 'Club and target', run: () => saveClubSelection(database, selection) }),
-      markJournalClosed: () => saveState('Your place in the session', 'journalOpen', false),
+      markJournalClosed: () => saveState('Your place in the session', 'journalOpenedAt', null),
       // Queued, so the journal opens only after every earlier tap is saved.
-      finish: () => enqueue({ label: 'Finish', key: 'journalOpen', run: openJournal }),
+      finish: () => enqueue({ label: 'Finish', key: 'journalOpenedAt', run: openJournal }),
     };
-  }, [database, navigation, id, type, drillId, enqueue, updateData]);
+  }, [database, navigation, id, type, drillId, distanceUnit, puttUnit, enqueue, updateData]);
 
   useFocusEffect(logger.markJournalClosed);
 

@@ -8,9 +8,9 @@ const useSessionActions = () => {
   const navigation = useNavigation();
 
   /** Opens a complete session's detail, or resumes an incomplete one where it was left. */
-  const openSession = ({ id: sessionId, complete, journalOpen }) => {
+  const openSession = ({ id: sessionId, complete, journalOpenedAt }) => {
     navigation.navigate(complete ? ROUTES.SESSION_DETAIL : ROUTES.LOGGER, { sessionId });
-    if (journalOpen) navigation.navigate(ROUTES.JOURNAL, { sessionId });
+    if (journalOpenedAt) navigation.navigate(ROUTES.JOURNAL, { sessionId });
   };
 
   return {

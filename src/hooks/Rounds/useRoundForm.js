@@ -79,15 +79,23 @@ const useRoundForm = ({ round, savedCourses }) => {
     setValues({ ...courseValues, editedPars: {} });
   };
 
-  /** Renaming away from an applied saved course also clears the values that came with it. */
+  const clearAppliedValues = (names) => {
+    const untouchedNames = names.filter((name) => values[name] === appliedValues[name]);
+    setValues(Object.fromEntries(untouchedNames.map((name) => [name, ''])));
+  };
+
+  // The values that came with a saved course belong to that course and those tees only.
   const changeCourseName = (course) => {
     setValues({ course });
     if (appliedValues === null || isSameCourse(course, appliedValues.course)) return;
-    const untouchedNames = ['tees', 'rating', 'slope'].filter(
-      (name) => values[name] === appliedValues[name],
-    );
-    setValues({ ...Object.fromEntries(untouchedNames.map((name) => [name, ''])), editedPars: {} });
+    clearAppliedValues(['tees', 'rating', 'slope']);
+    setValues({ editedPars: {} });
     setAppliedValues(null);
+  };
+
+  const changeTees = (tees) => {
+    setValues({ tees });
+    if (appliedValues?.tees) clearAppliedValues(['rating', 'slope']);
   };
 
   // A stored nine takes its pars along with its scores when it moves to the other side.
@@ -106,6 +114,7 @@ const useRoundForm = ({ round, savedCourses }) => {
     setIsTotalOnly,
     applySavedCourse,
     changeCourseName,
+    changeTees,
     changeNine,
     changeHoleCount: (holeCount) =>
       setValues({

@@ -70,6 +70,7 @@ const GoalForm = ({ goal, editor }) => {
             <SaveActionButton
               label={goal.archived ? 'Bring goal back' : 'Archive goal'}
               icon="archive-outline"
+              isDisabled={form.formState.isDirty}
               onPress={handleArchive}
             />
             <DeleteButton

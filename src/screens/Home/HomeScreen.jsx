@@ -1,17 +1,14 @@
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import ActionButton from '../../components/ActionButton';
-import DetailRow from '../../components/DetailRow';
 import EntryCard from '../../components/EntryCard';
-import GoalCard from '../../components/Goals/GoalCard';
 import FirstSteps from '../../components/Home/FirstSteps';
+import HomeGoals from '../../components/Home/HomeGoals';
 import ResumeCard from '../../components/Home/ResumeCard';
 import WeekPanel from '../../components/Home/WeekPanel';
 import IconAction from '../../components/IconAction';
 import ScrollBody from '../../components/Layout/ScrollBody';
 import TabLayout from '../../components/Layout/TabLayout';
-import LinkButton from '../../components/LinkButton';
-import Panel from '../../components/Panel';
 import ProCard from '../../components/Pro/ProCard';
 import QueryContent from '../../components/QueryContent';
 import SectionTitle from '../../components/SectionTitle';
@@ -63,30 +60,11 @@ const HomeScreen = () => {
               </View>
               {recentEntries.length === 0 && <FirstSteps onOpenRoute={navigate} />}
 
-              <SectionTitle title="Goals">
-                <LinkButton
-                  label="See all"
-                  aria-label="See all goals"
-                  onPress={() => navigate(ROUTES.GOALS)}
-                />
-              </SectionTitle>
-              {goals.map((goal) => (
-                <GoalCard
-                  key={goal.id}
-                  goal={goal}
-                  onPress={() => navigate(ROUTES.GOAL_FORM, { goalId: goal.id })}
-                />
-              ))}
-              {goals.length === 0 && (
-                <Panel>
-                  <DetailRow
-                    icon="bullseye-arrow"
-                    label="Set a goal"
-                    description="Pick a number to chase."
-                    onPress={() => navigate(ROUTES.GOAL_FORM)}
-                  />
-                </Panel>
-              )}
+              <HomeGoals
+                goals={goals}
+                onSeeAll={() => navigate(ROUTES.GOALS)}
+                onOpenGoal={(goalId) => navigate(ROUTES.GOAL_FORM, { goalId })}
+              />
 
               {recentEntries.length > 0 && <SectionTitle title="Recent" />}
               {recentEntries.map((entry) => (

@@ -30,7 +30,7 @@ const JournalForm = ({ detail }) => {
   };
 
   return (
-    <FlowLayout title="Journal" subtitle={getSessionName(detail.session)}>
+    <FlowLayout title="Journal" subtitle={`${getSessionName(detail.session)} · kept as you type`}>
       {queue.unsavedText !== '' && (
         <View style={styles.inset}>
           <RetryBanner message={`Couldn’t save: ${queue.unsavedText}`} onRetry={queue.retry} />

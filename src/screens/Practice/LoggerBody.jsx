@@ -30,7 +30,7 @@ const LoggerBody = ({ detail, logger, hint, describeBall, tally, breakdown, cont
           {previousNextWork && (
             <TextPanel caption="To work on, from last time" paragraphs={[previousNextWork]} />
           )}
-          {drill && <TextPanel paragraphs={[drill.instructions, drill.scoring.description]} />}
+          {drill && <TextPanel paragraphs={[drill.instructions]} />}
           {!drill && !previousNextWork && <TextPanel paragraphs={[hint]} />}
         </>
       ) : (

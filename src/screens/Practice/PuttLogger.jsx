@@ -55,7 +55,7 @@ const PuttLogger = ({ detail, logger }) => {
             isDimmed={lastPutt?.made !== false}
             onChange={logger.changeLastBall}
           />
-          <UndoRow canUndo={detail.lastTapAt !== null} onUndo={logger.undo} />
+          <UndoRow canUndo={detail.canUndo} onUndo={logger.undo} />
           <OutcomeButtons
             outcomes={PUTT_OUTCOMES}
             setupValues={setup.values}

@@ -36,7 +36,7 @@ const ShotLogger = ({ detail, logger }) => {
           <ShotControls
             setup={setup}
             unit={distanceUnit}
-            canUndo={detail.lastTapAt !== null}
+            canUndo={detail.canUndo}
             onLog={logger.logBall}
             onUndo={logger.undo}
           />

@@ -37,7 +37,7 @@ const RatingNote = ({ values }) => {
   const rating = parseDecimal(values.rating);
   if (!needsHalvedRating({ holeCount: values.holeCount, rating })) {
     return (
-      <Note text="Rating and slope are on the course’s card. Without them the round still has stats, but no differential." />
+      <Note text="Rating and slope are on the course’s card. The handicap estimate needs both." />
     );
   }
   return (
@@ -97,7 +97,12 @@ const RoundForm = ({ setupData }) => {
         />
         <FieldRow>
           <DateField name="playedOn" label="Date" latestDay={today} />
-          <TextField name="tees" label="Tees" autoCapitalize="words" />
+          <TextField
+            name="tees"
+            label="Tees"
+            onChangeText={roundForm.changeTees}
+            autoCapitalize="words"
+          />
         </FieldRow>
         <ChoiceField
           name="holeCount"
@@ -132,7 +137,7 @@ const RoundForm = ({ setupData }) => {
           <TextField
             name="totalScore"
             label="Total score"
-            hint="The total stands as your adjusted gross. It counts towards the handicap estimate and the score trend, but gives no hole stats."
+            hint="The total stands as your adjusted gross. It gives no hole stats."
             inputMode="numeric"
           />
         ) : (

@@ -68,7 +68,12 @@ const ClubForm = ({ clubs }) => {
         </FieldRow>
         {clubId && !club.retired && (
           <>
-            <SaveActionButton label="Retire club" icon="archive-outline" onPress={handleRetire} />
+            <SaveActionButton
+              label="Retire club"
+              isDisabled={form.formState.isDirty}
+              icon="archive-outline"
+              onPress={handleRetire}
+            />
             <Note text="A retired club leaves the pickers and keeps its history. Bring it back from your bag in Settings." />
           </>
         )}

@@ -82,6 +82,12 @@ test('a renamed club is still the one that the drill calls for', async () => {
   expect(screen.getByText('56° · 25 yd')).toBeVisible();
 });
 
+test('a metric drill asks for whole metres', async () => {
+  await launchWithJournal({ settings: { distanceUnit: 'm' } });
+  await startDrill('Three Flags');
+  expect(screen.getByText('SW · 23 m')).toBeVisible();
+});
+
 test('the result stands beside the last attempt and the personal best', async () => {
   await launchApp();
   for (const madeCount of [12, 8]) {

@@ -30,6 +30,15 @@ test.each([
   expect(screen.getByLabelText('Duration (min)')).toHaveDisplayValue(expected);
 });
 
+test('Finish stops the clock, even across a relaunch', async () => {
+  setClock('2027-01-06T10:30');
+  await pressButton('Finish');
+  setClock('2027-01-06T18:00');
+  await relaunchApp(services);
+  await pressButton('Resume');
+  expect(screen.getByLabelText('Duration (min)')).toHaveDisplayValue('30');
+});
+
 test('a relaunch in mid-sentence loses nothing', async () => {
   await pressButton('Finish');
   await selectOption('Mood 4 of 5');

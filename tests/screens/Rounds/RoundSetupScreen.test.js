@@ -83,6 +83,19 @@ describe('a course played before', () => {
     expect(screen.getByRole('button', { name: 'Hole 1, par 4' })).toBeVisible();
     expect(screen.getByLabelText('Course rating')).toHaveDisplayValue('');
   });
+
+  test('does not lend its rating to other tees', async () => {
+    await fillField('Tees', 'Red');
+    expect(screen.getByLabelText('Course rating')).toHaveDisplayValue('');
+  });
+});
+
+test('a later round with no rating or pars does not hide a course’s saved ones', async () => {
+  await launchWithJournal({ rounds: [ROUND_WITH_PAR_3, { rating: null, slope: null }] });
+  await openRoundSetup();
+  await selectOption('Oak Hollow · White');
+  expect(screen.getByLabelText('Course rating')).toHaveDisplayValue('71.2');
+  expect(screen.getByRole('button', { name: 'Hole 1, par 3' })).toBeVisible();
 });
 
 describe('editing a round', () => {

@@ -66,6 +66,14 @@ describe('scoring', () => {
     expect(screen.getByRole('tab', { name: 'Hole 1, score 5' })).toBeSelected();
   });
 
+  test('a second tap on Picked up brings back the score and putts', async () => {
+    await selectOption('Score 6', 'Putts 2');
+    await toggleCheckbox('Picked up');
+    await toggleCheckbox('Picked up');
+    await pressButton('Card');
+    expect(screen.getByLabelText('Hole 1, par 4, score 6, putts 2')).toBeVisible();
+  });
+
   test('Undo takes back everything that Picked up changed', async () => {
     await selectOption('Score 5', 'Putts 2');
     await toggleCheckbox('Picked up');

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const DoubleTapContext = createContext(null);
+
+export default DoubleTapContext;
