@@ -25,6 +25,7 @@ export const SKIP_REASONS = {
   NO_CLUB: 'No club',
   SKIPPED_CLUB: 'The club is skipped',
   INVALID_HOLE: 'Not a hole from 1 to 18',
+  REPEATED_SCORE: 'Repeats the score of the row above',
   NO_SCORE: 'No score',
   INVALID_TOTAL: 'The total isn’t a possible score',
   INVALID_HOLE_COUNT: 'A total for neither 9 nor 18 holes',

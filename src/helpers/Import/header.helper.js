@@ -40,7 +40,7 @@ const FIELD_PATTERNS = {
     new RegExp(`^(?!.*(${CARRY_DECOYS})).{0,12}carry.{0,16}$`),
   ],
   unit: [/^(distance|carry)?units?$/],
-  shotNumber: [/^(shot|shotno|shotnumber|no|index)$/],
+  shotNumber: [/^(shot|stroke)(no|num|number)?$|^(no|index)$/],
   shape: [/^(shot)?(shape|classification)$|^(ballflight|flighttype)$/],
   shotType: [/^practicetype$/, /^(shot)?type$/],
   swing: [/^swing(type|length|size)?$/],

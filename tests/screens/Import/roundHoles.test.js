@@ -78,6 +78,27 @@ describe('a row for each hole', () => {
   });
 });
 
+describe('a row for each shot', () => {
+  const createRows = (score) =>
+    createRange(1, 9).flatMap((hole) =>
+      [1, 2].map((shot) => `2024-06-20,${hole},4,${shot},${score}`),
+    );
+
+  test('a hole score repeated on each shot counts once', async () => {
+    const services = await importFile(joinLines('Date,Hole,Par,Stroke,Score', ...createRows(5)));
+
+    expect(selectHoleValues(services, 'score')).toEqual(Array(9).fill(5));
+  });
+
+  test('a total repeated on each shot counts once for each round', async () => {
+    const services = await importFile(
+      joinLines('Date,Hole,Par,Shot,Total score', ...createRows(45), ...createRows(45)),
+    );
+
+    expect(selectTable(services, 'rounds')).toMatchObject([{ totalScore: 45 }, { totalScore: 45 }]);
+  });
+});
+
 describe('a column for each hole', () => {
   const HEADER = `Date,Course,Nine,${createRange(1, 9)}`;
   const ROW = '2024-07-01,HEATH,Back,5,4,6,5,5,5,4,6,5';
