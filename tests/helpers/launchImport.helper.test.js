@@ -17,6 +17,8 @@ describe('columns', () => {
     'Carry Deviation Distance',
     'Carry Flat - Side',
     'Target Carry',
+    'Avg Carry',
+    'Carry Std',
     'Club (mph)',
   ])('the column "%s" is neither the club nor the carry', (label) => {
     expect(readCarries(`${label},Club,Est. Carry\n9,7i,150`)).toEqual([['7i', 150]]);
@@ -91,6 +93,10 @@ describe('rows', () => {
 
   test('a row whose type is "Average" is not a shot', () => {
     expect(readCarries('Club,Type,Carry\n7i,Shot,150\n7i,Average,149')).toEqual([['7i', 150]]);
+  });
+
+  test('a row of formulas with an error for its club is not a shot', () => {
+    expect(readCarries('Carry,Club\n150,7i\n149.5,#DIV/0!')).toEqual([['7i', 150]]);
   });
 
   test('a title can name the club beside the date', () => {

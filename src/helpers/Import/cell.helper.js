@@ -4,7 +4,7 @@ import { normalizeText } from '../text.helper';
 
 // The CSV export puts an apostrophe before text that a spreadsheet would run as a formula.
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@\s])/;
-const PLACEHOLDER_PATTERN = /^([-–—]+|n\/?a|nan|null)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—]+|n\/?a|nan|null|#n\/a|#(div\/0|value|ref|num)!)$/i;
 const EXPONENT_PATTERN = /^[\d.]+e[+-]?\d+$/i;
 const TRUE_PATTERN = /^(true|t|yes|y|1|1\.0|✓|✔)\.?$/i;
 const FALSE_PATTERN = /^(false|f|no|n|0|0\.0)\.?$/i;

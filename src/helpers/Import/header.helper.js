@@ -7,7 +7,7 @@ import { findUnit, getCompactKey } from './cell.helper';
 
 const CARRY_DECOYS =
   'side|dev|lateral|offline|curve|angle|time|speed|height|target|goal|diff|gap|min|max|' +
-  'total|\\d$|ft$|feet|abweich|afwijk|avvik|ecart';
+  'avg|average|mean|median|std|total|\\d$|ft$|feet|abweich|afwijk|avvik|ecart';
 
 const HOLE_FIELD_PATTERNS = {
   par: [/^(hole|course|total)?par$/],
