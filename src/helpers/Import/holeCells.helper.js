@@ -1,3 +1,4 @@
+import { hasFairway } from '../holeStats.helper';
 import { findMatchingKey, parseBooleanCell, parseNumberCell } from './cell.helper';
 
 const TEE_PATTERNS = {
@@ -31,14 +32,24 @@ const parseBunkerCell = (text) => {
   return parseNumberCell(text) > 0 || (parseBooleanCell(text) ?? text);
 };
 
+// Sheets fill the holes that were not played with 0.
+const parseNonZeroCell = (text) => {
+  const number = parseNumberCell(text);
+  return number === 0 ? null : number;
+};
+
 /** Converts a hole's cells to unvalidated values. A blank cell is null, never 0 or false. */
-export const parseHoleCells = (values) => ({
-  // Sheets fill the holes that were not played with 0.
-  par: parseNumberCell(values.par) === 0 ? null : parseNumberCell(values.par),
-  score: parseNumberCell(values.score) === 0 ? null : parseNumberCell(values.score),
-  putts: parseNumberCell(values.putts),
-  tee: parseTeeCell(values.tee),
-  penalties: parseNumberCell(values.penalties),
-  greensideBunker: parseBunkerCell(values.greensideBunker),
-  pickedUp: parseBooleanCell(values.pickedUp),
-});
+export const parseHoleCells = (values) => {
+  const par = parseNonZeroCell(values.par);
+  // A column of checkboxes says "No" on a par 3, where there is no fairway to miss.
+  const isTeeBlank = par !== null && !hasFairway({ par }) && parseBooleanCell(values.tee) === false;
+  return {
+    par,
+    score: parseNonZeroCell(values.score),
+    putts: parseNumberCell(values.putts),
+    tee: isTeeBlank ? null : parseTeeCell(values.tee),
+    penalties: parseNumberCell(values.penalties),
+    greensideBunker: parseBunkerCell(values.greensideBunker),
+    pickedUp: parseBooleanCell(values.pickedUp),
+  };
+};

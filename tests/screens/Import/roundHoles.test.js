@@ -47,6 +47,13 @@ describe('a row for each hole', () => {
     expect(selectHoleValues(services, 'tee').slice(2, 5)).toEqual(['missed', 'left', 'right']);
   });
 
+  test('an unchecked fairway on a par 3 is not reported as impossible', async () => {
+    await previewFile(joinLines('Date,Hole,Par,Score,FIR', '2024-06-20,1,3,4,FALSE'));
+
+    expect(screen.getByRole('button', { name: 'Import 1 round' })).toBeVisible();
+    expect(screen.queryByText(/^An impossible/)).toBeNull();
+  });
+
   test('impossible putts are left blank, and the preview says where', async () => {
     const services = await previewFile(BACK_NINE.replace('3,3,No,2', '3,3,No,7'));
     expect(screen.getByText('Row 3: “7”')).toBeVisible();
