@@ -112,6 +112,27 @@ describe('rows', () => {
   });
 });
 
+describe('quotes', () => {
+  test.each(['2" tee', '"thin', '"Pure" strike', '"', '"2" tee"', '"low,\n""thin"" hit"'])(
+    'the note %j affects no shot',
+    (note) => {
+      const text = joinLines('Club,Note,Carry', `7i,${note},150`, '8i,,140', '9i,"high, left",130');
+
+      expect(readCarries(text)).toEqual([
+        ['7i', 150],
+        ['8i', 140],
+        ['9i', 130],
+      ]);
+    },
+  );
+
+  test('a row shifted by a comma after a stray quote is not misread', () => {
+    const text = joinLines('Club,Note,Speed,Carry', '7i,"low, left,105.5,150.5', '8i,,99,140');
+
+    expect(readCarries(text)).toEqual([['8i', 140]]);
+  });
+});
+
 describe('saved forms', () => {
   const text = readFixture('shots-units-row.csv');
 

@@ -8,13 +8,28 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const NEWLINE = '\n';
 const HEADER_SEARCH_ROW_COUNT = 50;
 const CHUNK_LENGTH = 250_000;
-// papaparse recognises an opening quote only directly after the delimiter.
-const SPACED_QUOTE_PATTERN = /(^|[,;\t|\n]) +(?="(?!"[^,;\t|\n]))/g;
+
+const quoteCell = (cell) => `"${cell.replaceAll('"', '""')}"`;
+
+/**
+ * Escapes each cell that starts with a stray quote, which papaparse would extend over the rows
+ * below, and removes the spaces before an opening quote, which would hide it from papaparse.
+ */
+const normalizeQuotes = (csv, delimiter) => {
+  const separators = `${delimiter}\\n`;
+  const spaces = `[^\\S${separators}]*`;
+  const quotedCell = `(?:"[^"]*")+(?=${spaces}(?:[${separators}]|$))`;
+  const strayCell = `"[^${separators}]*`;
+  return csv.replace(
+    new RegExp(`(^|[${separators}])${spaces}(?:(${quotedCell})${spaces}|(${strayCell}))`, 'g'),
+    (_, separator, quotedText, strayText) => separator + (quotedText ?? quoteCell(strayText)),
+  );
+};
 
 /** Returns the header with the most known columns, with its `delimiter`. */
 const findMainHeader = (csv) => {
   const headers = DELIMITERS.flatMap((delimiter) =>
-    parse(csv.slice(0, CHUNK_LENGTH), {
+    parse(normalizeQuotes(csv.slice(0, CHUNK_LENGTH), delimiter), {
       delimiter,
       newline: NEWLINE,
       preview: HEADER_SEARCH_ROW_COUNT,
@@ -24,14 +39,14 @@ const findMainHeader = (csv) => {
 };
 
 const openSheet = (text) => {
-  const csv = text.replace(/\r\n?/g, NEWLINE).replace(SPACED_QUOTE_PATTERN, '$1');
+  const csv = text.replace(/\r\n?/g, NEWLINE);
   const header = findMainHeader(csv);
   if (!header) return null;
-  const { rows, addResults } = createRowCollector(header);
+  const { rows, addRow } = createRowCollector(header);
   return {
-    csv,
+    csv: normalizeQuotes(csv, header.delimiter),
     config: { delimiter: header.delimiter, newline: NEWLINE },
-    addResults,
+    addRow,
     sheet: { layout: header.layout, rows },
   };
 };
@@ -40,7 +55,7 @@ const openSheet = (text) => {
 export const readSheet = (text) => {
   const reader = openSheet(text);
   if (reader === null) return null;
-  reader.addResults(parse(reader.csv, reader.config));
+  parse(reader.csv, reader.config).data.forEach(reader.addRow);
   return reader.sheet;
 };
 
@@ -56,7 +71,7 @@ export const readSheetInChunks = async (text, onProgress) => {
       chunk: (results, parser) => {
         parser.pause();
         try {
-          reader.addResults(results);
+          results.data.forEach(reader.addRow);
           onProgress(results.meta.cursor / reader.csv.length);
           setTimeout(parser.resume);
         } catch (error) {

@@ -6,11 +6,11 @@
 // - `caption` is the whole text of a row that may be a title, and otherwise null;
 // - `skipReason` is set on a row that cannot be an entry.
 import { SHEET_LAYOUTS, SKIP_REASONS } from '../../constants/import.constants';
-import { FileError } from '../fileError.helper';
 import { cleanCell } from './cell.helper';
 import { matchHeader } from './header.helper';
 
 const MAX_CAPTION_CELL_COUNT = 4;
+const INTEGER_PATTERN = /^\s*\d+\s*$/;
 const NUMBER_PATTERN = /^\s*-?\d+([.,]\d+)?\s*$/;
 const WORD_PATTERN = /^[^a-z\d]*[a-z]/i;
 const SUBHEADING_PATTERN = /^\W*(dist\w*\W*)?(dist\w*|yds?|yards?|yardas|m|met(er|re|ro)s?)\W*$/i;
@@ -38,8 +38,11 @@ const isSummaryRow = ({ layout }, values, label) =>
 const findSkipReason = (cells, header, values, label) => {
   if (isSummaryRow(header, values, label)) return SKIP_REASONS.SUMMARY;
   // An unquoted comma inside a cell shifts every later cell into the wrong column.
-  const hasExtraNumber = cells.slice(header.labels.length).some((cell) => /^\s*\d+\s*$/.test(cell));
-  return hasExtraNumber ? SKIP_REASONS.EXTRA_CELLS : null;
+  const extraCells = cells.slice(header.labels.length);
+  const isShifted =
+    extraCells.some((cell) => INTEGER_PATTERN.test(cell)) ||
+    (extraCells.length > 0 && cells.some((cell) => cell.startsWith('"')));
+  return isShifted ? SKIP_REASONS.EXTRA_CELLS : null;
 };
 
 const isCaption = (filledCells) =>
@@ -62,16 +65,7 @@ const createRow = (cells, rowNumber, header) => {
   };
 };
 
-const assertClosedQuotes = ({ data, errors }, previousRowCount) => {
-  // An error beyond `data` is in a row that the end of the chunk cut short.
-  const error = errors.find(({ type, row }) => type === 'Quotes' && row < data.length);
-  if (error)
-    throw new FileError(
-      `Row ${previousRowCount + error.row + 1} has a stray quotation mark. Remove it, then choose the file again.`,
-    );
-};
-
-/** Returns `rows` and `addResults`, which appends the data rows of one papaparse result to it. */
+/** Returns `rows` and `addRow`, which takes the cells of each line in order. */
 export const createRowCollector = (mainHeader) => {
   const rows = [];
   let rowCount = 0;
@@ -102,10 +96,5 @@ export const createRowCollector = (mainHeader) => {
     else rows.push(createRow(cells, rowCount, header));
   };
 
-  const addResults = (results) => {
-    assertClosedQuotes(results, rowCount);
-    results.data.forEach(addRow);
-  };
-
-  return { rows, addResults };
+  return { rows, addRow };
 };

@@ -11,7 +11,6 @@ test.each([
   ['a column for each shot', 'Club,Carry 1,Carry 2\n7i,150,152', /Shots need Club and Carry/],
   ['an empty file', '', /no shots or rounds/],
   ['a header alone', 'Club,Carry', /no shots or rounds/],
-  ['an unclosed quote', 'Club,Carry\n7i,150\n"8i,140\n9i,130', /Row 3 has a stray quotation/],
 ])('%s is refused with its cause', async (_, content, expectedMessage) => {
   await previewFile(content);
 
