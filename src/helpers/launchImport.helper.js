@@ -17,6 +17,7 @@ const CLUB_PREFIX_PATTERN = /^club( name| type)?\b[: ]*/i;
 const EDGE_SEPARATOR_PATTERN = /^[ ,–-]{1,3}|[ ,–-]{1,3}$/g;
 const METADATA_PATTERN = /[:=@]/;
 const EXPORT_DATE_PATTERN = /exported|export date|generated|printed|downloaded/i;
+const SHOT_KIND_PATTERN = /^(pitch|pitching|approach|sand|lob|putt|\d*)$/i;
 const TITLE_UNIT_PATTERN = /(?:\bin |\bunits?\W+|\()(yds|yards|m|meters|metres)\b/i;
 
 const hasClubColumn = ({ columns }) => 'club' in columns || 'clubType' in columns;
@@ -42,8 +43,18 @@ const readCaption = (row, previousRow) => {
   };
 };
 
+const getOwnClub = ({ header, values }) => {
+  if (hasClubColumn(header)) return values.club || values.clubType;
+  // With no club column, a "Type" column may hold the club.
+  const { shotType = '' } = values;
+  const isClubName = !SHOT_KIND_PATTERN.test(shotType) && parseClubName(shotType) !== null;
+  return isClubName ? shotType : header.club;
+};
+
 const getBlockClub = ({ clubRow }, header) =>
   clubRow && (clubRow.isLoneClubName || !hasClubColumn(header)) ? clubRow.club : '';
+
+const getBlockDate = ({ date }, header) => header.date ?? ('date' in header.columns ? null : date);
 
 const findSkipReason = (carry, club) => {
   if (Number.isNaN(carry)) return SKIP_REASONS.UNREADABLE_CARRY;
@@ -66,7 +77,7 @@ export const readLaunchRows = (rows) => {
     if (isTitle) Object.assign(block, readCaption(row, rows[index - 1]));
     if (header === null) return;
 
-    const ownClub = values.club || values.clubType;
+    const ownClub = getOwnClub(row);
     const club = ownClub || getBlockClub(block, header);
     const skipReason = row.skipReason ?? findSkipReason(carry, club);
     if (skipReason) {
@@ -87,7 +98,7 @@ export const readLaunchRows = (rows) => {
       clubType: values.clubType ?? '',
       player: values.player ?? '',
       rowNumbers: row.rowNumbers,
-      ...readShotTime(values, 'date' in header.columns ? null : block.date),
+      ...readShotTime(values, getBlockDate(block, header)),
       ...readShotOutcome(values),
       ...parseDescription(getShotDescription(values)),
     });

@@ -84,6 +84,32 @@ describe('rows', () => {
     ]);
   });
 
+  test('a header can name the club and date of its block', () => {
+    const text = joinLines(
+      'SW,Spin,Carry,Date: 2024-06-20',
+      'Units,Rpm,Yds,',
+      '1,9000,80,',
+      '8 IRON,Spin,Carry,Date: 2024-06-21',
+      '1,7000,140,',
+    );
+
+    expect(readLaunchFile(text).shots).toMatchObject([
+      { club: 'SW', carry: 80, dateText: '2024-06-20' },
+      { club: '8 IRON', carry: 140, dateText: '2024-06-21' },
+    ]);
+  });
+
+  test('a "Type" column can hold the club', () => {
+    expect(readCarries('Carry,Type\n150,7I')).toEqual([['7I', 150]]);
+  });
+
+  test.each(['Pitch', 'Fade', '1'])(
+    'the type "%s" does not replace the club of a block',
+    (type) => {
+      expect(readCarries(`SW\nCarry,Type\n40,${type}`)).toEqual([['SW', 40]]);
+    },
+  );
+
   test.each(['7i,Avg,149', '7i,Dev,4', '7i Average,,149', ',Deviation,4'])(
     'the summary row "%s" is not a shot',
     (row) => {

@@ -7,6 +7,8 @@
 // - `skipReason` is set on a row that cannot be an entry.
 import { SHEET_LAYOUTS, SKIP_REASONS } from '../../constants/import.constants';
 import { cleanCell } from './cell.helper';
+import { parseClubName } from './clubName.helper';
+import { findTitleDate } from './dateCell.helper';
 import { matchHeader } from './header.helper';
 
 const MAX_CAPTION_CELL_COUNT = 4;
@@ -65,6 +67,15 @@ const createRow = (cells, rowNumber, header) => {
   };
 };
 
+/** A block's header may name its `club` in the first cell, and its `date` in any cell. */
+const readBlockHeading = (cells) => {
+  const firstCell = cleanCell(cells[0]);
+  return {
+    club: parseClubName(firstCell) ? firstCell : '',
+    date: findTitleDate(cleanCell(cells.join(' '))),
+  };
+};
+
 /** Returns `rows` and `addRow`, which takes the cells of each line in order. */
 export const createRowCollector = (mainHeader) => {
   const rows = [];
@@ -80,7 +91,8 @@ export const createRowCollector = (mainHeader) => {
       ? header.labels.map((label, index) => `${label} ${cells[index] ?? ''}`)
       : cells;
     const match = matchHeader(labels);
-    return match?.layout === SHEET_LAYOUTS.SHOTS ? match : null;
+    if (match?.layout !== SHEET_LAYOUTS.SHOTS) return null;
+    return { ...(isSubheading ? header : readBlockHeading(cells)), ...match };
   };
 
   const matchMainHeader = (cells) =>
