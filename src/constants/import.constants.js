@@ -9,6 +9,9 @@ export const ALL_PLAYERS = 'ALL';
 /** A club answer is a club's id, the kind of a club to add, or this value. */
 export const SKIP_CLUB = 'skip';
 
+/** The `club` of the shots in a file that names no club. */
+export const UNNAMED_CLUB = 'No club named';
+
 /** A total below this is taken as a nine when nothing else in its row gives the hole count. */
 export const MIN_ASSUMED_FULL_ROUND_SCORE = 65;
 

@@ -62,8 +62,11 @@ const findSkipReason = (carry, club) => {
   return club === '' ? SKIP_REASONS.NO_CLUB : null;
 };
 
-/** Returns `{ unit, shots, skippedRows }`. Every carry is in `unit`, the first that `rows` name. */
-export const readLaunchRows = (rows) => {
+/**
+ * Returns `{ unit, shots, skippedRows }`. Every carry is in `unit`, the first that `rows` name.
+ * A shot with no club takes `defaultClub`, and is skipped if that is blank.
+ */
+export const readLaunchRows = (rows, defaultClub = '') => {
   const parseDescription = memoizeParser(parseShotDescription);
   const block = { date: null, unit: null, clubRow: null };
   const notesByRow = new Map();
@@ -78,7 +81,8 @@ export const readLaunchRows = (rows) => {
     if (header === null) return;
 
     const ownClub = getOwnClub(row);
-    const club = ownClub || getBlockClub(block, header);
+    const blockClub = getBlockClub(block, header);
+    const club = ownClub || blockClub || defaultClub;
     const skipReason = row.skipReason ?? findSkipReason(carry, club);
     if (skipReason) {
       const example = skipReason === SKIP_REASONS.UNREADABLE_CARRY ? values.carry : '';
@@ -88,7 +92,7 @@ export const readLaunchRows = (rows) => {
 
     // A lone club name was a heading if a shot takes its club from it, and otherwise a blank shot.
     if (ownClub) block.clubRow = null;
-    else notesByRow.delete(block.clubRow.row);
+    else if (blockClub) notesByRow.delete(block.clubRow.row);
 
     const shotUnit = cellUnit ?? findUnit(values.unit) ?? header.unit ?? block.unit ?? unit;
     unit ??= shotUnit;

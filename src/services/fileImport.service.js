@@ -1,6 +1,6 @@
 // A source is a file that has been read: its `entries` (shots or round drafts), its `skippedRows`
 // and the `questions` that it cannot settle.
-import { SHEET_LAYOUTS, SKIP_REASONS } from '../constants/import.constants';
+import { SHEET_LAYOUTS, UNNAMED_CLUB } from '../constants/import.constants';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_NAME_COUNT } from '../constants/limits.constants';
 import { assertFileSize, FileError } from '../helpers/fileError.helper';
 import { addFileClubs } from '../helpers/Import/clubMatch.helper';
@@ -42,9 +42,9 @@ const assertNameCount = (names, subject) => {
 };
 
 const readShotEntries = (sheet) => {
-  const { unit, shots, skippedRows } = readLaunchRows(sheet.rows);
-  if (shots.length === 0 && skippedRows.some(({ text }) => text === SKIP_REASONS.NO_CLUB))
-    throw new FileError(COLUMNS_MESSAGE);
+  const namedClubResult = readLaunchRows(sheet.rows);
+  const { unit, shots, skippedRows } =
+    namedClubResult.shots.length > 0 ? namedClubResult : readLaunchRows(sheet.rows, UNNAMED_CLUB);
   assertNameCount(
     shots.map((shot) => shot.club + shot.clubType),
     'club',

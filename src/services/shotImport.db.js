@@ -1,3 +1,4 @@
+import { UNNAMED_CLUB } from '../constants/import.constants';
 import { JOURNAL_RATING_LABELS, JOURNAL_TEXT_LABELS } from '../constants/practice.constants';
 import { TABLES } from '../constants/tables.constants';
 import { splitIntoChunks } from '../helpers/collection.helper';
@@ -44,18 +45,19 @@ const findOrInsertClub = async (sql, club) =>
   findClubByName(await getClubs(sql), club.name)?.id ??
   insertClub(sql, { ...club, carryYd: null, totalYd: null });
 
-/** Adds the new clubs, remembers every match and returns a Map from alias to club id. */
+/** Adds the new clubs, remembers the named matches and returns a Map from alias to club id. */
 const saveClubMatches = async (sql, clubMatches) => {
   const clubIdsByAlias = new Map();
-  for (const { alias, bagClub, addedClub } of clubMatches) {
+  for (const { alias, name, bagClub, addedClub } of clubMatches) {
     if (!bagClub && !addedClub) continue;
     const clubId = bagClub?.id ?? (await findOrInsertClub(sql, addedClub));
+    clubIdsByAlias.set(alias, clubId);
+    if (name === UNNAMED_CLUB) continue;
     await sql.run(
       `INSERT INTO club_aliases (alias, clubId) VALUES (?, ?)
        ON CONFLICT (alias) DO UPDATE SET clubId = excluded.clubId`,
       [alias, clubId],
     );
-    clubIdsByAlias.set(alias, clubId);
   }
   return clubIdsByAlias;
 };

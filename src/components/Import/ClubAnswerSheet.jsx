@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { CLUB_KIND_LABELS } from '../../constants/clubs.constants';
-import { SKIP_CLUB } from '../../constants/import.constants';
+import { SKIP_CLUB, UNNAMED_CLUB } from '../../constants/import.constants';
 import { createClubOptions, getSelectableClubs } from '../../helpers/club.helper';
 import { findClubByName } from '../../helpers/Import/clubMatch.helper';
 import ChoiceGroup from '../ChoiceGroup';
@@ -13,9 +13,12 @@ const KIND_OPTIONS = Object.keys(CLUB_KIND_LABELS)
   .map((kind) => ({ value: kind, label: `New ${CLUB_KIND_LABELS[kind].toLowerCase()}` }));
 
 const createAddOptions = ({ name, kind }, clubs) => {
-  if (findClubByName(clubs, name)) return [];
+  if (name === UNNAMED_CLUB || findClubByName(clubs, name)) return [];
   return kind ? [{ value: kind, label: `Add ${name} to the bag` }] : KIND_OPTIONS;
 };
+
+const getTitle = ({ name, label }) =>
+  name === UNNAMED_CLUB ? 'Which club hit these shots?' : `Which club is “${label}”?`;
 
 const ClubAnswerSheet = ({ match, clubs, onAnswer, onClose }) => {
   const optionsByLabel = {
@@ -29,7 +32,7 @@ const ClubAnswerSheet = ({ match, clubs, onAnswer, onClose }) => {
   };
 
   return (
-    <PickerSheet title={`Which club is “${match.label}”?`} onClose={onClose}>
+    <PickerSheet title={getTitle(match)} onClose={onClose}>
       {Object.entries(optionsByLabel).map(([label, options]) => (
         <LabelledField key={label} label={label}>
           <ChoiceGroup

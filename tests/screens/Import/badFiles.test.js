@@ -7,7 +7,6 @@ test.each([
   ['UTF-16 text', Buffer.from('\ufeffClub,Carry\n7i,150', 'utf16le'), /save it as CSV UTF-8/],
   ['Latin-1 text', Buffer.from('Club,Carry\n56°,85', 'latin1'), /save it as CSV UTF-8/],
   ['a file with other columns', 'Item,Price\nGlove,12', /Shots need Club and Carry/],
-  ['a file of carries with no club', 'Shot,Carry\n1,150', /Shots need Club and Carry/],
   ['a column for each shot', 'Club,Carry 1,Carry 2\n7i,150,152', /Shots need Club and Carry/],
   ['an empty file', '', /no shots or rounds/],
   ['a header alone', 'Club,Carry', /no shots or rounds/],

@@ -27,6 +27,28 @@ test('the answer for an unknown club is remembered for the next file', async () 
   expect(selectShots(services)).toMatchObject([{ club: '3-wood' }, { club: '3-wood' }]);
 });
 
+describe('a file that names no club', () => {
+  const importAsSevenIron = async () => {
+    const services = await previewFile('Date,Carry (yd)\n2024-06-20,150');
+    await pressButton(/^No club named, Choose/);
+    await selectOption('7-iron');
+    await confirmImport();
+    return services;
+  };
+
+  test('takes the chosen club', async () => {
+    const services = await importAsSevenIron();
+
+    expect(selectShots(services)).toMatchObject([{ club: '7-iron', carryYd: 150 }]);
+  });
+
+  test('is asked about every time', async () => {
+    await chooseFile(await importAsSevenIron(), 'Date,Carry (yd)\n2024-06-21,230');
+
+    expect(screen.getByRole('button', { name: /^No club named, Choose/ })).toBeVisible();
+  });
+});
+
 test('an unknown club can be added to the bag', async () => {
   const services = await previewFile(createShotFile('Spoon,210'));
   await pressButton(/^Spoon, Choose/);
