@@ -98,7 +98,7 @@ const findLayout = (columns) => {
     createRange(firstHole, HOLES_PER_NINE).every((number) => hasAny(`score${number}`));
 
   if (NINES.some(hasNine) && !hasAny('carry')) return SHEET_LAYOUTS.ROUNDS;
-  if (hasAny('hole') && hasAny('score')) return SHEET_LAYOUTS.HOLES;
+  if (hasAny('hole') && hasAny('score', 'roundScore')) return SHEET_LAYOUTS.HOLES;
   if (hasAny('carry') && (hasAny('club', 'clubType') || !hasAny('course', 'slope')))
     return SHEET_LAYOUTS.SHOTS;
   if (hasAny('score', 'roundScore') && hasAny('date', 'course')) return SHEET_LAYOUTS.ROUNDS;

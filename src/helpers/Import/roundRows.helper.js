@@ -12,7 +12,7 @@ import { createRowNote } from './rowNote.helper';
 
 const HOLE_NUMBERS = createRange(1, HOLES_PER_ROUND);
 const IDENTITY_FIELDS = ['date', 'course', 'club', 'player', 'roundId'];
-const ROUND_SCORE_FIELDS = ['date', 'course', 'player', 'roundId', 'score', 'roundScore', 'total'];
+const HOLE_SCORE_FIELDS = ['date', 'course', 'player', 'roundId', 'hole', 'score'];
 const NINE_FIELDS = ['roundScore', 'tees', 'rating'];
 const PAR_LABEL_PATTERN = /^par:?$/i;
 
@@ -110,19 +110,17 @@ const readRowPerHole = (rows) => {
   return drafts;
 };
 
-/** True when `values` is a later shot of the hole or round that `previousValues` has scored. */
-const repeatsScore = (values, previousValues) => {
-  const isIncreasing = (field) =>
-    parseNumberCell(values[field]) > parseNumberCell(previousValues[field]);
-  const isLaterShot = values.hole === previousValues.hole && isIncreasing('shotNumber');
-  // With no score for each hole, every hole repeats the total of its round.
-  const isLaterHole = !('score' in values) && isIncreasing('hole');
-  return (
-    'hole' in values &&
-    (isLaterShot || isLaterHole) &&
-    ROUND_SCORE_FIELDS.every((field) => values[field] === previousValues[field])
-  );
+/** A total with no hole scores is for as many holes as the `draft` has rows for. */
+const addHoleCount = (draft) => {
+  const { values, holes } = draft;
+  if ('score' in values || values.holeCount || holes.length === 1) return draft;
+  return { ...draft, values: { ...values, holeCount: String(holes.length) } };
 };
+
+/** True when `values` is another shot on the hole that `previousValues` has scored. */
+const repeatsScore = (values, previousValues) =>
+  'shotNumber' in values &&
+  HOLE_SCORE_FIELDS.every((field) => values[field] === previousValues[field]);
 
 /** Returns `{ drafts, skippedRows }` for a sheet of holes or of rounds, in file order. */
 export const readRoundSheet = ({ layout, rows }) => {
@@ -134,11 +132,13 @@ export const readRoundSheet = ({ layout, rows }) => {
     if (row.skipReason) skippedRows.push(createRowNote(row, row.skipReason));
     else if (isRowPerHole && !HOLE_NUMBERS.includes(parseNumberCell(row.values.hole)))
       skippedRows.push(createRowNote(row, SKIP_REASONS.INVALID_HOLE, row.values.hole));
-    else if (repeatsScore(row.values, previousValues))
+    else if (isRowPerHole && repeatsScore(row.values, previousValues))
       skippedRows.push(createRowNote(row, SKIP_REASONS.REPEATED_SCORE));
     else usableRows.push(row);
     previousValues = row.values;
   }
-  const drafts = isRowPerHole ? readRowPerHole(usableRows) : readRowPerRound(usableRows);
+  const drafts = isRowPerHole
+    ? readRowPerHole(usableRows).map(addHoleCount)
+    : readRowPerRound(usableRows);
   return { drafts, skippedRows };
 };

@@ -104,6 +104,12 @@ describe('a row for each shot', () => {
 
     expect(selectTable(services, 'rounds')).toMatchObject([{ totalScore: 45 }, { totalScore: 45 }]);
   });
+
+  test('a total for seven holes is not taken as a nine', async () => {
+    await previewFile(joinLines('Date,Hole,Par,Shot,Total score', ...createRows(35).slice(0, 14)));
+
+    expect(screen.getByText('A total for neither 9 nor 18 holes')).toBeVisible();
+  });
 });
 
 describe('a column for each hole', () => {
