@@ -62,6 +62,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/named': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-nested-ternary': 'error',

@@ -85,7 +85,9 @@ const insertSampleGoals = (sql, today) => {
   );
 };
 
-/** Fills the journal with the sample `sampleName`, unless it already has a session, round or goal. */
+/**
+ * Fills the journal with the sample `sampleName`, unless it already has a session, round or goal.
+ */
 export const fillEmptyJournal = async (connection, sampleName) => {
   const size = SAMPLE_SIZES[sampleName];
   if (!size) {

@@ -36,8 +36,9 @@ export const createTestStore = ({
 
   const contactStore = async () => {
     if (mode === 'delay') await waitForDelay();
-    if (mode === 'fail' || !isOnline())
+    if (mode === 'fail' || !isOnline()) {
       throw new Error(`Test store is unreachable (mode "${mode}")`);
+    }
   };
 
   const getEntitlement = () => contactStore().then(readEntitlement);

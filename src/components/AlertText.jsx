@@ -3,7 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 import PropTypes from 'prop-types';
 import AppText from './AppText';
 
-/** A message that screen readers speak when it appears. The alert role alone is silent on phones. */
+/**
+ * A message that screen readers speak when it appears. The alert role alone is silent on phones.
+ */
 const AlertText = ({ text, ...textProps }) => {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);

@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import PropTypes from 'prop-types';
 import { toneStyles, variantStyles } from '../styles/text.styles';
 import { maxFontScales } from '../theme';
 
 const getScalingProps = (style, maxFontScale) => {
-  if (Platform.OS !== 'android' || PixelRatio.getFontScale() <= maxFontScale)
+  if (Platform.OS !== 'android' || PixelRatio.getFontScale() <= maxFontScale) {
     return { style, maxFontSizeMultiplier: maxFontScale };
+  }
 
   // Android applies maxFontSizeMultiplier to the font size but not to the line height.
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
@@ -34,4 +36,4 @@ AppText.propTypes = {
   style: PropTypes.any,
 };
 
-export default AppText;
+export default memo(AppText);

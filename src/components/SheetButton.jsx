@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import PropTypes from 'prop-types';
 import useDisclosure from '../hooks/useDisclosure';
 import ChoiceButton from './ChoiceButton';
@@ -38,4 +39,4 @@ SheetButton.propTypes = {
   onChange: PropTypes.func.isRequired,
 };
 
-export default SheetButton;
+export default memo(SheetButton);

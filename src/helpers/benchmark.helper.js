@@ -4,7 +4,10 @@ import { clampNumber, interpolateTable } from './number.helper';
 
 const { byHandicap, bogeyGolferMakeRates } = amateurBenchmarks;
 
-/** Returns the typical per-hole rates at `handicapIndex`, interpolated and held at the table's ends. */
+/**
+ * Returns the typical per-hole rates at `handicapIndex`, interpolated and held at the table's
+ * ends.
+ */
 export const getTypicalRates = (handicapIndex) => {
   const interpolateColumn = (yKey) =>
     interpolateTable(byHandicap, { xKey: 'handicap', yKey, x: handicapIndex });

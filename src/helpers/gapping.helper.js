@@ -11,7 +11,9 @@ const classifyGap = (gapYd) => {
   return gapYd > MAX_GAP_YD ? 'gap' : null;
 };
 
-/** Returns `{ club, gapYd, flag }` rows, longest club first. A gap is measured from the row above. */
+/**
+ * Returns `{ club, gapYd, flag }` rows, longest club first. A gap is measured from the row above.
+ */
 export const analyzeGapping = (clubs) => {
   const shownClubs = getSelectableClubs(clubs).filter((club) => club.carryYd !== null);
   const hasAllLofts = shownClubs.every((club) => club.loft !== null);

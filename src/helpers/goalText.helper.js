@@ -41,8 +41,9 @@ export const describeGoalValue = (goal) => {
       goal.metric === 'handicap' ? 'with a rating and slope' : 'scored hole by hole';
     return `Needs ${formatCount(goal.missingRoundCount, 'more round')} ${requirement}`;
   }
-  if (goal.value === null)
+  if (goal.value === null) {
     return `Needs rounds with ${goal.metric === 'fairway_pct' ? 'tee shots' : 'putts'} recorded`;
+  }
 
   const { formatValue, formatGap } = METRIC_TEXT[goal.metric];
   const showsGap = goal.state !== 'met' && !isTargetReached(goal, goal.value);

@@ -69,7 +69,8 @@ export const describePattern = ({ shotCount, strikes, shapes, misses }) => {
   ]
     .filter(Boolean)
     .join('; ');
-  if (sentence === '')
+  if (sentence === '') {
     return 'Too few of these shots have a strike, shape or miss to show a pattern.';
+  }
   return `${sentence[0].toUpperCase()}${sentence.slice(1)}.`;
 };

@@ -17,12 +17,16 @@ const getSampleVariance = (values, mean) =>
   );
 
 const getChancesPerRound = (statName, holes, stats) => {
-  if (statName === 'fairways')
+  if (statName === 'fairways') {
     return (HOLES_PER_ROUND * countWhere(holes, hasFairway)) / holes.length;
+  }
   return statName === 'scrambling' ? HOLES_PER_ROUND - stats.greens.perRound : HOLES_PER_ROUND;
 };
 
-/** Returns how far one stat is behind `typicalRate`, or null without enough data. Ahead is negative. */
+/**
+ * Returns how far one stat is behind `typicalRate`, or null without enough data. Ahead is
+ * negative.
+ */
 const measureShortfall = (statName, holes, stats, typicalRate) => {
   const { rate, holeCount } = stats[statName];
   if (holeCount < 2) return null;
@@ -50,8 +54,9 @@ const measureShortfall = (statName, holes, stats, typicalRate) => {
  */
 export const compareWithPeers = (fullRounds, handicapIndex) => {
   const recentRounds = fullRounds.slice(-STATS_WINDOW_SIZE);
-  if (recentRounds.length < MIN_ROUND_COUNT)
+  if (recentRounds.length < MIN_ROUND_COUNT) {
     return { status: 'needsRounds', roundCount: recentRounds.length };
+  }
   if (handicapIndex === null) return { status: 'needsEstimate' };
 
   const typicalRates = getTypicalRates(handicapIndex);

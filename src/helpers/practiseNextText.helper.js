@@ -35,12 +35,15 @@ export const formatStatRate = (statName, rate) =>
 
 /** Explains why `comparison` names no part of the game. */
 export const describeNoLaggard = ({ status, roundCount, shortfalls, peerHandicap }) => {
-  if (status === 'needsRounds')
+  if (status === 'needsRounds') {
     return `Score ${formatCount(MIN_ROUND_COUNT - roundCount, 'more round')} hole by hole to see which part of your game lags.`;
-  if (status === 'needsEstimate')
+  }
+  if (status === 'needsEstimate') {
     return 'This needs your handicap estimate. Add the course rating and slope to your rounds.';
-  if (shortfalls.length === 0)
+  }
+  if (shortfalls.length === 0) {
     return 'Record your putts and tee shots to see which part of your game lags.';
+  }
   return `Nothing stands out. Over your last ${roundCount} rounds, no part of your game is clearly behind a typical ${peerHandicap}.`;
 };
 
@@ -59,7 +62,8 @@ export const describeMovement = ({
   earlierRoundCount,
 }) => {
   const earlierRate = earlierStats[statName].rate;
-  if (earlierRate === null)
+  if (earlierRate === null) {
     return 'After more than ten rounds, you’ll see how this figure has moved.';
+  }
   return `${GAME_PARTS[statName].statLabel}: ${formatStatRate(statName, rate)} now, against ${formatStatRate(statName, earlierRate)} in the ${formatCount(earlierRoundCount, 'round')} before.`;
 };

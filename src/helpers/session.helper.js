@@ -5,6 +5,7 @@ import { findDrill } from './drill.helper';
 import { formatCount, joinParts } from './format.helper';
 
 const IDLE_TIMEOUT_MS = 30 * MS_PER_MINUTE;
+const MAX_EXCERPT_LENGTH = 120;
 
 export const isPuttingSession = (session) => session.type === 'putting';
 
@@ -34,7 +35,7 @@ const describeBallCounts = ({ shotCount, puttCount, madeCount }) => {
 /** Returns the card text for a `session` list row, which carries its ball counts. */
 export const describeSessionEntry = (session) => {
   const excerpt = [session.clicked, session.swingThought, session.nextWork, session.notes]
-    .map((text) => text.trim().split('\n')[0].slice(0, 120))
+    .map((text) => text.trim().split('\n')[0].slice(0, MAX_EXCERPT_LENGTH))
     .find(Boolean);
   return {
     title: joinParts([

@@ -10,7 +10,9 @@ import { saveEntitlement } from '../services/settings.db.js';
 // Background checks repeat at every launch and return to the foreground, and never show an error.
 const ignoreBackgroundFailure = () => {};
 
-/** Resolves to 'active', 'none', an entitlement reason, 'restricted', 'unavailable' or 'unsaved'. */
+/**
+ * Resolves to 'active', 'none', an entitlement reason, 'restricted', 'unavailable' or 'unsaved'.
+ */
 const runStoreRequest = async (database, callStore) => {
   let entitlement;
   try {

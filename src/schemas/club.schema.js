@@ -58,10 +58,11 @@ export const createClubFormSchema = ({ club, otherClubs, unit }) =>
       const duplicate = otherClubs.find(
         (otherClub) => getNameKey(otherClub.name) === getNameKey(name),
       );
-      if (duplicate)
+      if (duplicate) {
         context.addIssue(
           `You already have a ${duplicate.retired ? 'retired ' : ''}club with this name.`,
         );
+      }
     }),
     loft: createNumberField(CLUB_SHAPE.loft),
     ...createDistanceFields(club, unit),

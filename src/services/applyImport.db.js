@@ -55,8 +55,9 @@ const restoreBag = async (sql, { clubs, aliases }) => {
     [JSON.stringify(clubs)],
   );
   await sql.run('DELETE FROM club_aliases');
-  for (const batch of splitIntoChunks(aliases, ALIAS_BATCH_SIZE))
+  for (const batch of splitIntoChunks(aliases, ALIAS_BATCH_SIZE)) {
     await sql.insertRows(TABLES.CLUB_ALIASES, batch);
+  }
 };
 
 /** Reverts the import that returned `receipt`, in one transaction. */
@@ -70,7 +71,8 @@ export const revertImport = (database, receipt, onProgress) =>
       ]);
       advanceProgress(1);
     }
-    for (const { id, durationMin } of receipt.previousSessions)
+    for (const { id, durationMin } of receipt.previousSessions) {
       await sql.updateRow(TABLES.SESSIONS, id, { durationMin });
+    }
     await restoreBag(sql, receipt.previousBag);
   });

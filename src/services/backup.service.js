@@ -89,8 +89,9 @@ const assertCompleteJournal = async (sql, expectedCounts) => {
   const hasCountMismatch = BACKUP_TABLES.some(
     (table) => rowCounts[table] !== expectedCounts[table],
   );
-  if (hasCountMismatch || brokenRound !== null || rowCounts[TABLES.WEEKLY_TARGETS] === 0)
+  if (hasCountMismatch || brokenRound !== null || rowCounts[TABLES.WEEKLY_TARGETS] === 0) {
     throw createDamageError('some of its entries are missing');
+  }
 };
 
 /** Replaces the journal with `backup` in one transaction. */

@@ -52,8 +52,11 @@ const parseLine = (lineBytes) => {
 
 /** Checks the header and the end marker. Returns `{ header, pageLines }` or throws a FileError. */
 export const openBackup = (bytes) => {
-  if (!new TextDecoder().decode(bytes.subarray(0, MAX_HEADER_BYTE_COUNT)).startsWith(HEADER_PREFIX))
+  if (
+    !new TextDecoder().decode(bytes.subarray(0, MAX_HEADER_BYTE_COUNT)).startsWith(HEADER_PREFIX)
+  ) {
     throw new FileError(FOREIGN_MESSAGE);
+  }
 
   const lines = splitLines(bytes);
   const rawHeader = parseLine(lines[0]);
@@ -73,10 +76,11 @@ export const parseBackupPage = (lineBytes, lineNumber) => {
   const rows = page.rows.map((values) => {
     const row = Object.fromEntries(page.columns.map((column, index) => [column, values[index]]));
     const { data } = BACKUP_ROW_SCHEMAS[page.table].safeParse(row);
-    if (!data)
+    if (!data) {
       throw createDamageError(
         `one of the ${page.table.replace('_', ' ')} on line ${lineNumber} has an impossible value`,
       );
+    }
     return data;
   });
   return { table: page.table, rows };

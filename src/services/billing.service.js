@@ -48,8 +48,9 @@ export const createStoreBilling = ({ productId, lastPaidBuildNumber }) => {
     const ownPurchases = selectOwnPurchases(purchases);
     const livePurchases = ownPurchases.filter(isLivePurchase);
     livePurchases.forEach(acknowledgePurchase);
-    if (livePurchases.length > 0)
+    if (livePurchases.length > 0) {
       return { active: true, source: getPurchaseSource(livePurchases[0]) };
+    }
     return ownPurchases.some(({ purchaseState }) => purchaseState === 'pending')
       ? PENDING_ENTITLEMENT
       : null;

@@ -27,8 +27,9 @@ export const saveClub = (database, clubId, values) =>
 
 export const saveClubDistances = (database, clubs) =>
   database.write(CLUB_TABLES, async (sql) => {
-    for (const { id, carryYd, totalYd } of clubs)
+    for (const { id, carryYd, totalYd } of clubs) {
       await sql.updateRow(TABLES.CLUBS, id, { carryYd, totalYd });
+    }
   });
 
 export const setClubRetired = (database, clubId, retired) =>

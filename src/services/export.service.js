@@ -57,8 +57,9 @@ export const writeExportFiles = (database, files, onProgress) =>
         files.appendText(fileName, formatCsvRows(columns, rows));
         advanceProgress(rows.length);
       };
-      for (const getPage of pageReaders)
+      for (const getPage of pageReaders) {
         await scanPages((afterId) => getPage(sql, afterId), appendRows);
+      }
     };
 
     await writeFile(EXPORT_FILE_NAMES.rounds, ROUND_COLUMNS, [getRoundPage]);

@@ -35,10 +35,11 @@ const describeUnusableText = (text) => {
 };
 
 const assertNameCount = (names, subject) => {
-  if (new Set(names).size > MAX_IMPORT_NAME_COUNT)
+  if (new Set(names).size > MAX_IMPORT_NAME_COUNT) {
     throw new FileError(
       `This file names more than ${MAX_IMPORT_NAME_COUNT} ${subject}s. Check its ${subject} column.`,
     );
+  }
 };
 
 const readShotEntries = (sheet) => {

@@ -12,7 +12,8 @@ const getOutputFile = (fileName) => new File(Paths.cache, OUTPUT_DIRECTORY_NAME,
 const createFile = (fileName) =>
   getOutputFile(fileName).create({ intermediates: true, overwrite: true });
 
-// On iOS a full disk makes File#write with `append` raise an uncatchable exception; a handle throws.
+// On iOS a full disk makes File#write with `append` raise an uncatchable exception; a handle
+// throws.
 const appendText = (fileName, text) => {
   const handle = getOutputFile(fileName).open(FileMode.Append);
   try {

@@ -32,8 +32,9 @@ export const validateDraftHole = (draftHole) => {
   const notes = [];
   for (const [field, value] of knownEntries) {
     if (isValidHole({ ...hole, [field]: value })) hole[field] = value;
-    else
+    else {
       notes.push(createRowNote(draftHole, ROUND_NOTES.INVALID_HOLE_VALUE, draftHole.values[field]));
+    }
   }
   return { hole, notes };
 };

@@ -29,10 +29,11 @@ const createDateResolver = (source, answers, today) => {
   const dateOrder = source.dateOrder ?? answers.dateOrder;
 
   return memoizeParser((dateText) => {
-    if (isUndated(source, dateText))
+    if (isUndated(source, dateText)) {
       return answers.playedOn
         ? { playedOn: answers.playedOn }
         : { skipReason: SKIP_REASONS.NO_DATE };
+    }
     const readings = source.readingsByText.get(dateText);
     const playedOn = readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
     if (playedOn === null) return { skipReason: SKIP_REASONS.UNREADABLE_DATE };
@@ -53,7 +54,9 @@ const selectDatedEntries = (entries, resolveDate) => {
   return { entries: datedEntries, skippedRows };
 };
 
-/** Returns the plan. Its `changes` is null until every question about the whole file is answered. */
+/**
+ * Returns the plan. Its `changes` is null until every question about the whole file is answered.
+ */
 export const planImport = async (sql, { source, answers, today }) => {
   const selected = selectPlayerEntries(source.entries, answers.player);
   const undatedCount = countWhere(selected.entries, (entry) => isUndated(source, entry.dateText));

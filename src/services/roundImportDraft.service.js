@@ -27,21 +27,25 @@ const parseRatingCells = (values) => {
 const validateRating = (values, holeCount) => {
   const { rating, slope } = parseRatingCells(values);
   if (rating === null && slope === null) return { ...UNRATED, noteTexts: [] };
-  if (rating === null || slope === null)
+  if (rating === null || slope === null) {
     return { ...UNRATED, noteTexts: [ROUND_NOTES.INCOMPLETE_RATING] };
+  }
 
   const { data: validRating } = createRatingSchema(holeCount).safeParse(rating);
-  if (!validRating || !slopeSchema.safeParse(slope).success)
+  if (!validRating || !slopeSchema.safeParse(slope).success) {
     return { ...UNRATED, noteTexts: [ROUND_NOTES.INVALID_RATING] };
+  }
   const isHalved = needsHalvedRating({ holeCount, rating });
   return { rating: validRating, slope, noteTexts: [isHalved && ROUND_NOTES.HALVED_RATING] };
 };
 
 const validateTotal = (length, totalScore, noteTexts) => {
-  if (!(length.holeCount in TOTAL_SCORE_RANGES))
+  if (!(length.holeCount in TOTAL_SCORE_RANGES)) {
     return { skipReason: SKIP_REASONS.INVALID_HOLE_COUNT };
-  if (!createTotalScoreSchema(length.holeCount).safeParse(totalScore).success)
+  }
+  if (!createTotalScoreSchema(length.holeCount).safeParse(totalScore).success) {
     return { skipReason: SKIP_REASONS.INVALID_TOTAL };
+  }
   return { ...length, totalScore, holes: [], noteTexts };
 };
 
@@ -67,8 +71,9 @@ const scoreFromHoles = (values, holes, coursePars) => {
 
   if (getScoredHoles(card).some(lacksPar)) {
     // A total no higher than the scored holes cannot include the missing ones.
-    if (isPartial && !(statedTotal > strokes))
+    if (isPartial && !(statedTotal > strokes)) {
       return { skipReason: SKIP_REASONS.PARTIAL_WITHOUT_PAR };
+    }
     return validateTotal(length, isPartial ? statedTotal : strokes, [ROUND_NOTES.NO_PAR]);
   }
   const noteTexts = [

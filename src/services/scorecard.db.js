@@ -34,8 +34,9 @@ export const recordHoleTap = (database, holeId, field, value) =>
     const restoredHole =
       field === 'pickedUp' ? await findHoleBeforePickUp(sql, previousHole) : null;
     const hole = restoredHole ?? applyHoleTap(previousHole, field, value);
-    if (!hasValidStrokes(hole))
+    if (!hasValidStrokes(hole)) {
       return { rejection: { holeId, field, message: describeStrokeRange(previousHole, field) } };
+    }
     if (!hasChanges(previousHole, hole)) return {};
 
     await sql.updateRow(TABLES.HOLES, holeId, holeSchema.parse(hole));

@@ -63,8 +63,9 @@ const saveClubMatches = async (sql, clubMatches) => {
 };
 
 const saveSession = async (sql, { storedSession, shots, ...details }) => {
-  if (storedSession === null)
+  if (storedSession === null) {
     return insertCompleteSession(sql, { ...BLANK_JOURNAL, ...details, balls: [] });
+  }
   await sql.updateRow(TABLES.SESSIONS, storedSession.id, { durationMin: details.durationMin });
   return storedSession.id;
 };

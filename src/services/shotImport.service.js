@@ -25,7 +25,9 @@ const createShots = (datedEntries, unit) => {
   }));
 };
 
-/** A club match is a file club with its `answer`, and the `bagClub` or `addedClub` that it means. */
+/**
+ * A club match is a file club with its `answer`, and the `bagClub` or `addedClub` that it means.
+ */
 const matchClubs = (shots, bag, clubAnswers) =>
   [...groupBy(shots, (shot) => shot.fileClub.alias)].map(([alias, clubShots]) => {
     const [{ fileClub }] = clubShots;
@@ -60,9 +62,9 @@ export const planShotImport = async (sql, datedEntries, unit, clubAnswers) => {
   for (const shot of validShots) {
     const { answer, bagClub } = matchesByAlias.get(shot.fileClub.alias);
     shot.clubId = bagClub?.id ?? null;
-    if (answer === SKIP_CLUB)
+    if (answer === SKIP_CLUB) {
       skippedRows.push(createRowNote(shot, SKIP_REASONS.SKIPPED_CLUB, shot.club));
-    else shots.push(shot);
+    } else shots.push(shot);
   }
 
   const days = [...new Set(shots.map((shot) => shot.playedOn))];

@@ -13,7 +13,9 @@ export const scanPages = async (getPage, onPage) => {
   }
 };
 
-/** Returns `advance(count)`, which reports the 0–1 share of `totalCount` reached to `onProgress`. */
+/**
+ * Returns `advance(count)`, which reports the 0–1 share of `totalCount` reached to `onProgress`.
+ */
 export const createProgressCounter = (totalCount, onProgress) => {
   let doneCount = 0;
   return (count) => {

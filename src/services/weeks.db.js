@@ -9,7 +9,9 @@ const STREAK_PAGE_GROWTH = 4;
 export const getWeeklyTargets = (sql) =>
   sql.getAll('SELECT * FROM weekly_targets ORDER BY startsOn');
 
-/** Returns `{ playedOn, minutes }` for each day from `fromDay` on that has a timed, saved session. */
+/**
+ * Returns `{ playedOn, minutes }` for each day from `fromDay` on that has a timed, saved session.
+ */
 export const getDailyMinutes = (sql, fromDay) =>
   sql.getAll(
     `SELECT playedOn, sum(durationMin) AS minutes FROM sessions

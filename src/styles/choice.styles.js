@@ -26,7 +26,15 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   chip: { minWidth: sizes.touchTarget, maxWidth: '100%', paddingHorizontal: spacing.md },
-  selected: { borderColor: colors.gold, backgroundColor: colors.goldSurface },
+  // An outline thickens the border without changing the layout.
+  selected: {
+    borderColor: colors.gold,
+    outlineColor: colors.gold,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineOffset: -2,
+    backgroundColor: colors.goldSurface,
+  },
   stepperButton: {
     width: '26%',
     minHeight: sizes.loggingButton,

@@ -20,8 +20,9 @@ const SESSIONS = ['full_swing', 'chipping', 'full_swing'].map((type) => ({ type 
 
 const OPERATIONS = {
   insertShot: async (sql, { sessionId, shot }) => {
-    if (await sql.getRow('sessions', sessionId))
+    if (await sql.getRow('sessions', sessionId)) {
       await sql.insertRow('shots', { ...shot, sessionId, createdAt: 0 });
+    }
   },
   updateShot: (sql, { shotId, shot }) => sql.updateRow('shots', shotId, shot),
   deleteShot: (sql, { shotId }) => sql.deleteRow('shots', shotId),
@@ -49,8 +50,9 @@ const stepArbitrary = record({
 test('shot_totals equals a recount after any run of inserts, edits and deletions', async () => {
   const checkRun = async (steps) => {
     const { connection, database } = await createTestJournal({ sessions: SESSIONS });
-    for (const step of steps)
+    for (const step of steps) {
       await database.write([], (sql) => OPERATIONS[step.operation](sql, step));
+    }
     expect(connection.selectRows('SELECT * FROM shot_totals')).toEqual(
       connection.selectRows(RECOUNT_QUERY),
     );

@@ -62,7 +62,9 @@ const journalArbitrary = record({
 
 const ignoreProgress = () => {};
 
-/** Backs up `database`, restores the file over another journal and returns that journal's tables. */
+/**
+ * Backs up `database`, restores the file over another journal and returns that journal's tables.
+ */
 const copyThroughBackup = async (database) => {
   const files = createMemoryFiles();
   const text = files.textByFileName.get(await writeBackupFile(database, files, ignoreProgress));

@@ -15,7 +15,9 @@ const REAL_APIS = [
   'setTimeout',
 ];
 
-/** Sets `Date` to `localDateTime` (ISO, no zone). It runs on unless `isFrozen`; timers stay real. */
+/**
+ * Sets `Date` to `localDateTime` (ISO, no zone). It runs on unless `isFrozen`; timers stay real.
+ */
 export const setClock = (localDateTime, { isFrozen = false } = {}) => {
   jest.useFakeTimers({
     now: new Date(localDateTime),

@@ -10,7 +10,9 @@ export const startRound = async () => {
   await pressButton('Start round');
 };
 
-/** Scores consecutive holes from the current one and ends on the hole after them. Null skips one. */
+/**
+ * Scores consecutive holes from the current one and ends on the hole after them. Null skips one.
+ */
 export const scoreHoles = async (scores) => {
   for (const score of scores) {
     if (score !== null) await selectOption(`Score ${score}`);

@@ -29,7 +29,8 @@ const plantWeakness = (rates, statName) => {
   const holeCount = 18 * ROUND_COUNT;
   const rate = rates[statName];
   if (statName === 'putts') {
-    // The standard error of putts is the golfer's own and grows with the weakness, so this iterates.
+    // The standard error of putts is the golfer's own and grows with the weakness, so this
+    // iterates.
     const getWeakRates = (currentRates) => ({
       ...rates,
       putts: rate + WEAKNESS_STANDARD_ERRORS * Math.sqrt(getPuttVariance(currentRates) / holeCount),

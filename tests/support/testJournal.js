@@ -32,8 +32,9 @@ export const createTestJournal = async ({
       });
     }
     for (const round of rounds) await insertRound(sql, buildRound(round));
-    for (const [name, changes] of Object.entries(clubs))
+    for (const [name, changes] of Object.entries(clubs)) {
       await sql.updateRow(TABLES.CLUBS, getDefaultClubId(name), changes);
+    }
   });
   if (settings) await updateSettings(database, settings);
   return { connection, database };

@@ -16,7 +16,9 @@ const BUCKET_LEGEND = [
 const formatPoints = (buckets, field, { getX, getY }) =>
   buckets.map((bucket) => `${getX(bucket.index)},${getY(bucket[field])}`).join(' ');
 
-/** Plots each of `values`, or with too many to read, their average over a lowest-to-highest band. */
+/**
+ * Plots each of `values`, or with too many to read, their average over a lowest-to-highest band.
+ */
 const LineChart = ({ values, selectedIndex, onSelect, ...plotProps }) => {
   const buckets = useMemo(() => bucketValues(values, MAX_POINT_COUNT), [values]);
   const isBucketed = buckets.length < values.length;

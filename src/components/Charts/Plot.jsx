@@ -26,7 +26,8 @@ const getAxisLabels = (itemCount, getX, right) => {
 
 /**
  * Axes for `itemCount` evenly spaced items with values from `min` to `max`. `children(scale)` draws
- * the marks, and `onPressPoint(point, scale)` receives taps; `scale` is `{ getX, getY, slotWidth }`.
+ * the marks, and `onPressPoint(point, scale)` receives taps; `scale` is `{ getX, getY, slotWidth
+ * }`.
  */
 const Plot = ({ summary, itemCount, min, max, getLabel, onPressPoint, children }) => {
   const [width, setWidth] = useState(INITIAL_WIDTH);

@@ -32,7 +32,7 @@ const DrillControls = ({ detail: { drill, balls, clubs, canUndo }, logger }) => 
   };
 
   const renderMainButtons = () => {
-    if (nextBall === null)
+    if (nextBall === null) {
       return (
         <ActionButton
           label="Write the journal"
@@ -41,8 +41,10 @@ const DrillControls = ({ detail: { drill, balls, clubs, canUndo }, logger }) => 
           onPress={handleFinish}
         />
       );
-    if (drill.scoring.outcomes)
+    }
+    if (drill.scoring.outcomes) {
       return <OutcomeButtons outcomes={drill.scoring.outcomes} onLog={logger.logBall} />;
+    }
     return (
       <ActionButton label="Enter carry" variant="primary" size="large" onPress={carryDialog.open} />
     );

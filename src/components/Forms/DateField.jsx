@@ -17,8 +17,9 @@ const DateField = ({ name, earliestDay, latestDay, ...fieldProps }) => {
   const calendar = useDisclosure();
 
   const handlePick = ({ date }) => {
-    if (date)
+    if (date) {
       setValue(name, formatDay(getLocalDay(date)), { shouldDirty: true, shouldValidate: true });
+    }
     calendar.close();
   };
 

@@ -18,8 +18,9 @@ import Panel from '../Panel';
 const describeDifferential = (round) => {
   const blankHoles = getUnscoredHoles(round.holes);
   if (!isRoundComplete(round)) return 'In progress. It counts once you finish it.';
-  if (blankHoles.length > 0)
+  if (blankHoles.length > 0) {
     return `No differential: no score on ${formatHoleNumbers(blankHoles)}.`;
+  }
   if (round.rating === null) return 'No differential: add the course rating and slope to get one.';
   if (isNine(round)) return 'A nine pairs with another, in date order, to make one differential.';
 

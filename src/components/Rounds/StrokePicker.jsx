@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { HOLE_SCORE_RANGE } from '../../constants/limits.constants';
@@ -26,6 +26,10 @@ const FIELDS = {
 const StrokePicker = ({ field, par, value, errorMessage, onTap }) => {
   const { label, range, getQuickRange } = FIELDS[field];
   const quickOptions = createNumberOptions(getQuickRange(par), label);
+  const sheetOptions = useMemo(
+    () => [...createNumberOptions(range, label), { value: null, label: 'Not recorded' }],
+    [range, label],
+  );
   const isUnusualValue = value !== null && !quickOptions.some((option) => option.value === value);
   const handleChange = useCallback(
     (count) => onTap(`${label} ${count ?? 'cleared'}`, field, count),
@@ -53,7 +57,7 @@ const StrokePicker = ({ field, par, value, errorMessage, onTap }) => {
           aria-label={isUnusualValue ? `${label} ${value}` : `Other ${field}`}
           isSelected={isUnusualValue}
           title={label}
-          options={[...createNumberOptions(range, label), { value: null, label: 'Not recorded' }]}
+          options={sheetOptions}
           value={value}
           onChange={handleChange}
         />

@@ -44,13 +44,15 @@ export const parseClubName = (text) => {
   if (wedgeName) return createClub(wedgeName, 'wedge');
 
   const isWedgeLoft = number >= WEDGE_LOFT_RANGE.min && number <= WEDGE_LOFT_RANGE.max;
-  if (isWedgeLoft && ['', 'w', 'wedge'].includes(word))
+  if (isWedgeLoft && ['', 'w', 'wedge'].includes(word)) {
     return createClub(`${number}° wedge`, 'wedge', number);
+  }
 
   const kind = word === '' ? 'iron' : findMatchingKey(KIND_PATTERNS, word);
   if (kind === 'putter') return createClub('Putter', kind);
-  if ((kind === 'driver' && number <= 1) || (kind === 'wood' && number === 1))
+  if ((kind === 'driver' && number <= 1) || (kind === 'wood' && number === 1)) {
     return createClub('Driver', 'driver');
+  }
   const isNumbered = number > 0 && number <= MAX_CLUB_NUMBERS[kind];
   return isNumbered ? createClub(`${number}-${kind}`, kind) : null;
 };

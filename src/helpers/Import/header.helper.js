@@ -99,8 +99,9 @@ const findLayout = (columns) => {
 
   if (NINES.some(hasNine) && !hasAny('carry')) return SHEET_LAYOUTS.ROUNDS;
   if (hasAny('hole') && hasAny('score', 'roundScore')) return SHEET_LAYOUTS.HOLES;
-  if (hasAny('carry') && (hasAny('club', 'clubType') || !hasAny('course', 'slope')))
+  if (hasAny('carry') && (hasAny('club', 'clubType') || !hasAny('course', 'slope'))) {
     return SHEET_LAYOUTS.SHOTS;
+  }
   if (hasAny('score', 'roundScore') && hasAny('date', 'course')) return SHEET_LAYOUTS.ROUNDS;
   // On its own, "Total" may be a distance.
   const isTotalScore = hasAny('total') && hasAny('course', 'slope', 'par') && !hasAny('club');

@@ -88,8 +88,9 @@ const readRowPerHole = (rows) => {
     const number = parseNumberCell(ownValues.hole);
     const values = resolveTeeColumn(ownValues);
     // Some sheets name the round on its first hole only.
-    if (!values.date && number > parseNumberCell(previousValues.hole))
+    if (!values.date && number > parseNumberCell(previousValues.hole)) {
       for (const field of IDENTITY_FIELDS) values[field] ||= previousValues[field];
+    }
     previousValues = values;
 
     const hole = { number, rowNumbers, values };
@@ -130,11 +131,11 @@ export const readRoundSheet = ({ layout, rows }) => {
   let previousValues = {};
   for (const row of rows.filter(({ header }) => header !== null)) {
     if (row.skipReason) skippedRows.push(createRowNote(row, row.skipReason));
-    else if (isRowPerHole && !HOLE_NUMBERS.includes(parseNumberCell(row.values.hole)))
+    else if (isRowPerHole && !HOLE_NUMBERS.includes(parseNumberCell(row.values.hole))) {
       skippedRows.push(createRowNote(row, SKIP_REASONS.INVALID_HOLE, row.values.hole));
-    else if (isRowPerHole && repeatsScore(row.values, previousValues))
+    } else if (isRowPerHole && repeatsScore(row.values, previousValues)) {
       skippedRows.push(createRowNote(row, SKIP_REASONS.REPEATED_SCORE));
-    else usableRows.push(row);
+    } else usableRows.push(row);
     previousValues = row.values;
   }
   const drafts = isRowPerHole

@@ -25,12 +25,12 @@ const useLogger = ({ id, type, drillId }, updateData) => {
     const session = { id, type, drillId, complete: false };
 
     const enqueueBallWrite = (label, hapticEffect, write) => {
-      playHaptic(hapticEffect);
       const run = async () => {
         const change = await write();
         if (change !== null) updateData((detail) => applyBallChange(detail, change));
       };
       enqueue({ label, run });
+      playHaptic(hapticEffect);
     };
 
     const saveState = (label, column, value) =>

@@ -68,8 +68,9 @@ const useRoundForm = ({ round, savedCourses }) => {
 
   const { isSubmitted } = form.formState;
   const setValues = (changes) => {
-    for (const [name, value] of Object.entries(changes))
+    for (const [name, value] of Object.entries(changes)) {
       form.setValue(name, value, { shouldDirty: true });
+    }
     if (isSubmitted) form.trigger();
   };
 
@@ -101,8 +102,9 @@ const useRoundForm = ({ round, savedCourses }) => {
   // A stored nine takes its pars along with its scores when it moves to the other side.
   const changeNine = (firstHole) => {
     setValues({ firstHole });
-    if (isNine(initialRound))
+    if (isNine(initialRound)) {
       setValues({ editedPars: getParsByNumber({ ...initialRound, firstHole }) });
+    }
   };
 
   return {

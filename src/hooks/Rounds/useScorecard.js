@@ -27,18 +27,18 @@ const useScorecard = (round, updateData) => {
     const goToHole = (number) => navigation.setParams({ holeNumber: number });
 
     const recordTap = ({ label, holeId, field, value }) => {
-      playHaptic('select');
       const run = async () => {
         const result = await recordHoleTap(database, holeId, field, value);
         setRejection(result.rejection);
-        if (result.hole)
+        if (result.hole) {
           updateData((data) => applyHoleChange(data, { hole: result.hole, canUndo: true }));
+        }
       };
       enqueue({ label, run });
+      playHaptic('select');
     };
 
     const undo = () => {
-      playHaptic('undo');
       const run = async () => {
         const change = await undoHoleTap(database, roundId);
         if (change === null) return;
@@ -47,6 +47,7 @@ const useScorecard = (round, updateData) => {
         goToHole(change.hole.number);
       };
       enqueue({ label: 'Undo', run });
+      playHaptic('undo');
     };
 
     return { goToHole, recordTap, undo };

@@ -78,8 +78,9 @@ const ImportScreen = () => {
         : ROUNDS_DESTINATION;
       return <BottomBar label={label} onPress={() => navigation.popTo(ROUTES.TABS, { screen })} />;
     }
-    if (source === null)
+    if (source === null) {
       return <BottomBar label="Choose a file" icon="file-outline" onPress={actions.chooseFile} />;
+    }
     const label = planQuery.data && getConfirmLabel(planQuery.data);
     return (
       label && <BottomBar label={label} isDisabled={!canImport} onPress={actions.confirmImport} />

@@ -22,6 +22,7 @@ const Scorecard = ({ round, updateData }) => {
   const navigation = useNavigation();
   const { hole, rejection, queue, actions } = useScorecard(round, updateData);
   const { requestFinish, finishRound, blankHolesDialog } = useRoundFinish(round.id);
+  const { enqueue } = queue;
   const roundId = round.id;
   const holeId = hole.id;
 
@@ -29,14 +30,15 @@ const Scorecard = ({ round, updateData }) => {
     (label, field, value) => actions.recordTap({ label, holeId, field, value }),
     [actions, holeId],
   );
-  const handleShowCard = useCallback(
-    () => navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId }, { pop: true }),
-    [navigation, roundId],
-  );
+
+  // Queued, so the card opens only after every earlier tap is saved.
+  const handleShowCard = useCallback(() => {
+    const run = () => navigation.navigate(ROUTES.ROUND_SUMMARY, { roundId }, { pop: true });
+    enqueue({ label: 'Card', key: 'card', run });
+  }, [navigation, roundId, enqueue]);
 
   const getErrorMessage = (field) => (rejection?.field === field ? rejection.message : undefined);
 
-  const { enqueue } = queue;
   const isComplete = isRoundComplete(round);
   const nextNumber = hole === round.holes.at(-1) ? null : hole.number + 1;
   const nextAction = useMemo(() => {

@@ -138,8 +138,9 @@ const tourApp = async (app, inspectScreen) => {
     tourHome,
     tourSettings,
     tourImport,
-  ])
+  ]) {
     await tourArea(app, inspect);
+  }
 };
 
 module.exports = { tourApp };

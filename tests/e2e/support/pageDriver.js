@@ -22,8 +22,9 @@ const createPageDriver = (page) => {
     toggleSwitch: createTapper('switch'),
     openTab: createTapper('tab'),
     fillFields: async (textByLabel) => {
-      for (const [label, text] of Object.entries(textByLabel))
+      for (const [label, text] of Object.entries(textByLabel)) {
         await getControl('textbox', label).fill(text);
+      }
     },
     pickFile: async (buttonName, file) => {
       const [chooser] = await Promise.all([

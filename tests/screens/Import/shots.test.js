@@ -50,8 +50,9 @@ test('the preview gives the reason and the row numbers of skipped rows', async (
     'Row 5: “far”',
     'No club',
     'The carry is over 400 yd',
-  ])
+  ]) {
     expect(screen.getByText(text)).toBeVisible();
+  }
 });
 
 describe('questions', () => {
