@@ -27,15 +27,17 @@ export const suggestCourses = (savedCourses, typedName) => {
     .map((group) => group.find(({ rating }) => rating !== null) ?? group[0]);
 };
 
-// A card of nothing but default pars has not had its pars set.
+// A card of nothing but default pars may never have had its pars set.
 const hasSetPars = (pars) => Object.values(pars).some((par) => par !== DEFAULT_PAR);
 
 /** Returns the latest known par of each hole of `courseName`, keyed by hole number. */
 export const findSavedPars = (savedCourses, courseName) => {
-  const matches = savedCourses.filter(
-    ({ course, pars }) => isSameCourse(course, courseName) && hasSetPars(pars),
-  );
-  return Object.assign({}, ...matches.toReversed().map(({ pars }) => pars));
+  const cards = savedCourses
+    .filter(({ course }) => isSameCourse(course, courseName))
+    .map(({ pars }) => pars)
+    .toReversed();
+  // Cards with set pars are applied last, so that they take precedence.
+  return Object.assign({}, ...cards, ...cards.filter(hasSetPars));
 };
 
 /** Returns `{ number, par }` for each hole of a round, from `pars` keyed by hole number. */
