@@ -1,4 +1,8 @@
+import { splitIntoChunks } from '../helpers/collection.helper';
 import { createStatementCache } from './statementCache';
+
+// Keeps a statement under SQLite's limit of 32,766 bound values.
+const INSERT_BATCH_SIZE = 500;
 
 // SQLite stores booleans as 0 and 1. Result columns with these names are converted back.
 const BOOLEAN_COLUMNS = [
@@ -38,8 +42,7 @@ export const createSqlExecutor = (connection) => {
 
   const getFirst = async (source, params) => (await getAll(source, params))[0] ?? null;
 
-  /** Inserts `rows`, which share the same keys, in one statement of at most 32,766 values. */
-  const insertRows = (table, rows) => {
+  const insertBatch = (table, rows) => {
     const columns = Object.keys(rows[0]);
     const tuple = `(${createPlaceholders(columns)})`;
     return run(
@@ -48,8 +51,13 @@ export const createSqlExecutor = (connection) => {
     );
   };
 
+  /** Inserts any number of `rows`, which share the same keys. */
+  const insertRows = async (table, rows) => {
+    for (const batch of splitIntoChunks(rows, INSERT_BATCH_SIZE)) await insertBatch(table, batch);
+  };
+
   /** Inserts `row` and returns its id. */
-  const insertRow = async (table, row) => (await insertRows(table, [row])).lastInsertRowId;
+  const insertRow = async (table, row) => (await insertBatch(table, [row])).lastInsertRowId;
 
   const updateRow = (table, id, changes) => {
     const assignments = Object.keys(changes).map((column) => `${column} = ?`);

@@ -1,12 +1,9 @@
 // A receipt records what one import changed, so that it can be undone.
 import { TABLES } from '../constants/tables.constants';
-import { splitIntoChunks } from '../helpers/collection.helper';
 import { getLocalMidnight } from '../helpers/day.helper';
 import { insertRound } from './rounds.db.js';
 import { getBag, insertImportedShots } from './shotImport.db.js';
 import { createProgressCounter } from './tableScan.db.js';
-
-const ALIAS_BATCH_SIZE = 500;
 
 // In deletion order. Holes are deleted with their round.
 const APPENDED_TABLES = [TABLES.SHOTS, TABLES.SESSIONS, TABLES.ROUNDS, TABLES.CLUBS];
@@ -55,9 +52,7 @@ const restoreBag = async (sql, { clubs, aliases }) => {
     [JSON.stringify(clubs)],
   );
   await sql.run('DELETE FROM club_aliases');
-  for (const batch of splitIntoChunks(aliases, ALIAS_BATCH_SIZE)) {
-    await sql.insertRows(TABLES.CLUB_ALIASES, batch);
-  }
+  await sql.insertRows(TABLES.CLUB_ALIASES, aliases);
 };
 
 /** Reverts the import that returned `receipt`, in one transaction. */

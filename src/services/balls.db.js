@@ -2,14 +2,12 @@
 // Each write resolves to a change, `{ ballId, ball, canUndo }`, or to null if it changed nothing.
 // `ball` is null after a deletion.
 import { TABLES } from '../constants/tables.constants';
-import { hasChanges, splitIntoChunks } from '../helpers/collection.helper';
+import { hasChanges } from '../helpers/collection.helper';
 import { findDrill, getNextDrillBall } from '../helpers/drill.helper';
 import { isPuttingSession } from '../helpers/session.helper';
 import { puttSchema, shotSchema } from '../schemas/ball.schema';
 import { getClubs } from './clubs.db.js';
 import { hasUndoStep, pushUndoStep, revertLastUndoStep } from './undo.db.js';
-
-const INSERT_BATCH_SIZE = 500;
 
 export const getBallTable = (session) => (isPuttingSession(session) ? TABLES.PUTTS : TABLES.SHOTS);
 
@@ -40,14 +38,11 @@ const applyBallChanges = async (sql, session, previousBall, getChanges) => {
 };
 
 /** Appends `balls` to `session` in the caller's transaction, with no undo steps. */
-export const insertBalls = async (sql, session, balls) => {
-  for (const batch of splitIntoChunks(balls, INSERT_BATCH_SIZE)) {
-    await sql.insertRows(
-      getBallTable(session),
-      batch.map((ball) => parseBall(session, { ...ball, sessionId: session.id })),
-    );
-  }
-};
+export const insertBalls = (sql, session, balls) =>
+  sql.insertRows(
+    getBallTable(session),
+    balls.map((ball) => parseBall(session, { ...ball, sessionId: session.id })),
+  );
 
 // Resolved inside the transaction, so each of several quick taps gets its own step.
 const getDrillValues = async (sql, session, units) => {

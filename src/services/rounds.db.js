@@ -7,7 +7,6 @@ import { getRound } from './roundQueries.db.js';
 import { clearUndoSteps } from './undo.db.js';
 
 const insertHoles = async (sql, roundId, holes) => {
-  if (holes.length === 0) return;
   await sql.insertRows(
     TABLES.HOLES,
     holes.map((hole) => ({ roundId, ...holeSchema.parse(hole) })),

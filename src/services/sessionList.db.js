@@ -9,7 +9,7 @@ const SELECT_SESSIONS_WITH_COUNTS = `
     (SELECT count(*) FROM putts WHERE sessionId = sessions.id AND made = 1) AS madeCount
   FROM sessions`;
 
-const NEWEST_FIRST = 'ORDER BY playedOn DESC, startedAt DESC, id DESC';
+export const NEWEST_SESSIONS_FIRST = 'ORDER BY playedOn DESC, startedAt DESC, id DESC';
 
 // instr() has no wildcards, so % and _ in a term are plain text.
 const createTermFilter = ({ text, clubIds }) => {
@@ -31,13 +31,15 @@ export const searchSessions = async (sql, { searchQuery, type, limit }) => {
 
   const conditions = ['TRUE', ...filters.map(({ condition }) => condition)];
   return sql.getAll(
-    `${SELECT_SESSIONS_WITH_COUNTS} WHERE ${conditions.join(' AND ')} ${NEWEST_FIRST} LIMIT ?`,
+    `${SELECT_SESSIONS_WITH_COUNTS} WHERE ${conditions.join(' AND ')} ${NEWEST_SESSIONS_FIRST} LIMIT ?`,
     [...filters.flatMap(({ params }) => params), limit],
   );
 };
 
 export const getLatestCompleteSessions = (sql, limit) =>
-  sql.getAll(`${SELECT_SESSIONS_WITH_COUNTS} WHERE complete = 1 ${NEWEST_FIRST} LIMIT ?`, [limit]);
+  sql.getAll(`${SELECT_SESSIONS_WITH_COUNTS} WHERE complete = 1 ${NEWEST_SESSIONS_FIRST} LIMIT ?`, [
+    limit,
+  ]);
 
 export const getIncompleteSessions = (sql) =>
   sql.getAll(`${SELECT_SESSIONS_WITH_COUNTS} WHERE complete = 0 ORDER BY startedAt DESC`);

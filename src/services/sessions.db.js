@@ -7,9 +7,8 @@ import { getBalls, insertBalls } from './balls.db.js';
 import { getClubs } from './clubs.db.js';
 import { getClubSelections } from './clubSelections.db.js';
 import { getDrillHistory } from './drills.db.js';
+import { NEWEST_SESSIONS_FIRST } from './sessionList.db.js';
 import { clearUndoSteps, hasUndoStep } from './undo.db.js';
-
-const NEWEST_FIRST = 'ORDER BY playedOn DESC, startedAt DESC';
 
 /** Returns a session with its balls, clubs and drill, or null if it does not exist. */
 export const getSessionDetail = async (sql, sessionId) => {
@@ -31,7 +30,7 @@ export const getLoggerDetail = async (sql, sessionId) => {
   if (detail === null) return null;
   const previousSession = await sql.getFirst(
     `SELECT nextWork FROM sessions
-     WHERE type = ? AND complete = 1 AND trim(nextWork) <> '' ${NEWEST_FIRST} LIMIT 1`,
+     WHERE type = ? AND complete = 1 AND trim(nextWork) <> '' ${NEWEST_SESSIONS_FIRST} LIMIT 1`,
     [detail.session.type],
   );
   return {
@@ -50,14 +49,16 @@ export const getBallDetail = async (sql, sessionId, ballId) => {
 };
 
 export const getLastPracticeType = async (sql) =>
-  (await sql.getFirst(`SELECT type FROM sessions ${NEWEST_FIRST} LIMIT 1`))?.type ?? 'full_swing';
+  (await sql.getFirst(`SELECT type FROM sessions ${NEWEST_SESSIONS_FIRST} LIMIT 1`))?.type ??
+  'full_swing';
 
 /** Starts a session and returns its id. The putt distance carries over from the previous one. */
 export const insertSession = (database, { type, drillId = null }) =>
   database.write([TABLES.SESSIONS], async (sql) => {
     const startedAt = Date.now();
     const previousSession = await sql.getFirst(
-      `SELECT selectedDistanceFt FROM sessions WHERE type = ? AND drillId IS NULL ${NEWEST_FIRST} LIMIT 1`,
+      `SELECT selectedDistanceFt FROM sessions
+       WHERE type = ? AND drillId IS NULL ${NEWEST_SESSIONS_FIRST} LIMIT 1`,
       [type],
     );
     return sql.insertRow(TABLES.SESSIONS, {

@@ -8,7 +8,7 @@ import StarField from '../../components/Forms/StarField';
 import TextField from '../../components/Forms/TextField';
 import FlowLayout from '../../components/Layout/FlowLayout';
 import QueryScreen from '../../components/Layout/QueryScreen';
-import RetryBanner from '../../components/RetryBanner';
+import QueueRetryBanner from '../../components/QueueRetryBanner';
 import { JOURNAL_RATING_LABELS, JOURNAL_TEXT_LABELS } from '../../constants/practice.constants';
 import { ROUTES } from '../../constants/routes.constants';
 import { getSessionName } from '../../helpers/session.helper';
@@ -16,7 +16,6 @@ import useJournalForm from '../../hooks/Practice/useJournalForm';
 import { useLoggerDetail } from '../../hooks/Practice/useSessionQueries';
 import useCalendar from '../../hooks/useCalendar';
 import useFinishFlow from '../../hooks/useFinishFlow';
-import { styles } from '../../styles/layout.styles';
 
 const JournalForm = ({ detail }) => {
   const navigation = useNavigation();
@@ -31,11 +30,7 @@ const JournalForm = ({ detail }) => {
 
   return (
     <FlowLayout title="Journal" subtitle={`${getSessionName(detail.session)} · kept as you type`}>
-      {queue.unsavedText !== '' && (
-        <View style={styles.inset}>
-          <RetryBanner message={`Couldn’t save: ${queue.unsavedText}`} onRetry={queue.retry} />
-        </View>
-      )}
+      <QueueRetryBanner queue={queue} />
       <FormBody
         form={form}
         hasUnsavedInput={hasUnsavedInput}
